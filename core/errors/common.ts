@@ -1,0 +1,23 @@
+export const COMMON_ERROR_STATUSES = {
+  unauthenticated: 401,
+  wrong_role: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  invalid_input: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+  // Field errors
+  required: 422,
+  invalid_value: 422,
+  invalid_number: 422,
+  invalid_date: 422,
+  invalid_time: 422,
+  invalid_characters: 422,
+  invalid_coordinates: 422,
+  outside_japan: 422,
+  out_of_range: 422,
+  too_long: 422,
+  too_many: 422,
+  end_not_after_start: 422,
+} as const;

@@ -1,0 +1,14 @@
+import { getDurationMinutes, type TimeRange } from './time.ts';
+
+export interface WorkPeriod extends TimeRange {
+  breakMinutes: number;
+}
+
+export function getWorkedMinutes(period: WorkPeriod): number {
+  return getDurationMinutes(period) - period.breakMinutes;
+}
+
+/** Whole yen, rounded down. Multiplying before dividing keeps the result exact. */
+export function calculatePay(wage: number, period: WorkPeriod): number {
+  return Math.floor((wage * getWorkedMinutes(period)) / 60);
+}
