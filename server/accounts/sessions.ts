@@ -1,0 +1,83 @@
+import type { UserRole } from '@inlay/core/rules/enums';
+import { DAY_MS, HOUR_MS } from '@inlay/core/rules/time';
+import type { AppContext } from '../context.ts';
+import type { Database } from '../db/connection.ts';
+import { definePreparedQuery, type GetParameter } from '../db/prepared-query.ts';
+import { createToken, hashToken } from '../secrets.ts';
+
+const IDLE_LIFETIME_MS = 60 * DAY_MS;
+const TOTAL_LIFETIME_MS = 180 * DAY_MS;
+/** Use is recorded at most this often, so that a read does not cost a write. */
+const RENEWAL_INTERVAL_MS = HOUR_MS;
+
+export interface Actor {
+  userId: string;
+  role: UserRole;
+}
+
+export interface Session extends Actor {
+  id: string;
+}
+
+function getSessionExpiry(createdAt: Date, lastUsedAt: Date): Date {
+  return new Date(
+    Math.min(lastUsedAt.getTime() + IDLE_LIFETIME_MS, createdAt.getTime() + TOTAL_LIFETIME_MS),
+  );
+}
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession(db: Database, userId: string, now: Date): Promise<string> {
+  const token = createToken();
+  await db
+    .insertInto('sessions')
+    .values({
+      tokenHash: hashToken(token),
+      userId,
+      createdAt: now,
+      lastUsedAt: now,
+      expiresAt: getSessionExpiry(now, now),
+    })
+    .execute();
+  return token;
+}
+
+const selectSession = definePreparedQuery(
+  'select_session',
+  (db, getParameter: GetParameter<{ tokenHash: Buffer; now: string }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select([
+        'sessions.id',
+        'sessions.userId',
+        'users.role',
+        'sessions.createdAt',
+        'sessions.lastUsedAt',
+      ])
+      .where('sessions.tokenHash', '=', getParameter('tokenHash'))
+      .where('sessions.expiresAt', '>', getParameter('now'))
+      .where('users.suspendedAt', 'is', null)
+      .where('users.deletedAt', 'is', null)
+      .compile(),
+);
+
+export async function findSession(context: AppContext, token: string): Promise<Session | null> {
+  const now = context.clock.now();
+  const [row] = await selectSession(context, {
+    tokenHash: hashToken(token),
+    now: now.toISOString(),
+  });
+  if (!row) return null;
+  if (now.getTime() - Date.parse(row.lastUsedAt) >= RENEWAL_INTERVAL_MS) {
+    await context.db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now, expiresAt: getSessionExpiry(new Date(row.createdAt), now) })
+      .where('id', '=', row.id)
+      .execute();
+  }
+  return { id: row.id, userId: row.userId, role: row.role };
+}
+
+export async function deleteSession(db: Database, sessionId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}

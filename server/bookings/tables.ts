@@ -1,0 +1,17 @@
+import type { ApplicationStatus } from '@inlay/core/rules/enums';
+import type { Generated } from 'kysely';
+import type { Timestamp } from '../db/columns.ts';
+
+export type ExpiryCause = 'deadline' | 'filled' | 'closed';
+
+export interface BookingTables {
+  applications: {
+    id: Generated<string>;
+    postingId: string;
+    workerId: string;
+    status: ApplicationStatus;
+    expiresAt: Timestamp;
+    expiryCause: ExpiryCause | null;
+    createdAt: Timestamp;
+  };
+}

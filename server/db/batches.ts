@@ -1,0 +1,11 @@
+const BATCH_SIZE = 1000;
+
+/** Calls `processBatch`, which returns its row count, until a batch comes back short. */
+export async function processInBatches(
+  processBatch: (batchSize: number) => Promise<number>,
+): Promise<void> {
+  let rowCount: number;
+  do {
+    rowCount = await processBatch(BATCH_SIZE);
+  } while (rowCount === BATCH_SIZE);
+}

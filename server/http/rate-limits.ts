@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import type { AppContext } from '../context.ts';
+import { computeHmac } from '../secrets.ts';
+import { ApiError } from './api-error.ts';
+
+// Fixed-window counters in PostgreSQL, so that all instances share them. Rate-limit libraries read
+// the system clock, which the server must not do.
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+}
+
+function getWindow({ settings, clock }: AppContext, limit: RateLimit, subject: string) {
+  const windowIndex = Math.floor(clock.now().getTime() / limit.windowMs);
+  return {
+    keyHash: computeHmac(settings, limit.name, subject, String(windowIndex)),
+    expiresAt: new Date((windowIndex + 1) * limit.windowMs),
+  };
+}
+
+/** Counts one use by `subject` and throws 429 past the limit. Call it outside any transaction. */
+export async function consumeRateLimit(
+  context: AppContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const window = getWindow(context, limit, subject);
+  const { useCount } = await context.db
+    .insertInto('rateLimits')
+    .values({ ...window, useCount: 1 })
+    .onConflict((conflict) =>
+      conflict.column('keyHash').doUpdateSet({ useCount: sql`rate_limits.use_count + 1` }),
+    )
+    .returning('useCount')
+    .executeTakeFirstOrThrow();
+  if (useCount > limit.maxCount) {
+    throw new ApiError(
+      'rate_limited',
+      `Rate limit ${limit.name} (maxCount=${limit.maxCount}) resets at ${window.expiresAt.toISOString()}`,
+    );
+  }
+}
+
+export async function resetRateLimit(
+  context: AppContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const { keyHash } = getWindow(context, limit, subject);
+  await context.db.deleteFrom('rateLimits').where('keyHash', '=', keyHash).execute();
+}
+
+export async function deleteExpiredRateLimits({ db, clock }: AppContext): Promise<void> {
+  await db.deleteFrom('rateLimits').where('expiresAt', '<=', clock.now().toISOString()).execute();
+}

@@ -1,0 +1,27 @@
+import type { FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import { ApiError, createValidationError } from './api-error.ts';
+
+/** Validates requests against their zod schemas, and strips undeclared fields from responses. */
+export function addSchemaCompilers(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (data) => {
+    const result = schema.safeParse(data ?? {});
+    if (result.success) return { value: result.data };
+    if (httpPart === 'params')
+      return { error: new ApiError('not_found', 'A path parameter is malformed') };
+    return { error: createValidationError(result.error) };
+  });
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+
+  // Fastify refuses an empty body labelled as JSON, which many clients send with a plain POST.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
+}

@@ -1,0 +1,91 @@
+import { createHash } from 'node:crypto';
+import type { ParsedInput } from '@inlay/core/api/endpoint';
+import type { createPostingsEndpoint, Posting } from '@inlay/core/api/postings';
+import { getPostingStatusAt } from '@inlay/core/rules/postings';
+import type { AppContext } from '../context.ts';
+import type { Transaction } from '../db/connection.ts';
+import { ApiError } from '../http/api-error.ts';
+import { assertClinicApproved, lockOwnClinic } from '../profiles/clinics.ts';
+import { POSTING_COLUMNS } from './columns.ts';
+import { assertValidSchedule } from './schedule.ts';
+
+interface PostingRequest {
+  clinicId: string;
+  requestId: string;
+  bodyHash: Buffer;
+}
+
+async function findEarlierResult(
+  trx: Transaction,
+  request: PostingRequest,
+  now: Date,
+): Promise<Posting[] | null> {
+  const earlierRequest = await trx
+    .selectFrom('postingRequests')
+    .select(['bodyHash', 'postingIds'])
+    .where('clinicId', '=', request.clinicId)
+    .where('requestId', '=', request.requestId)
+    .executeTakeFirst();
+  if (!earlierRequest) return null;
+  if (!earlierRequest.bodyHash.equals(request.bodyHash)) {
+    throw new ApiError(
+      'request_id_reused',
+      'requestId already created postings with different terms',
+    );
+  }
+  const postings = await trx
+    .selectFrom('postings')
+    .select(POSTING_COLUMNS)
+    .where('id', 'in', earlierRequest.postingIds)
+    .orderBy('date')
+    .execute();
+  return postings.map((posting) => ({ ...posting, status: getPostingStatusAt(posting, now) }));
+}
+
+export function createPostings(
+  { db, clock }: AppContext,
+  ownerUserId: string,
+  body: ParsedInput<typeof createPostingsEndpoint>['body'],
+): Promise<Posting[]> {
+  const { dates, requestId, start, end, ...terms } = body;
+  const uniqueDates = [...new Set(dates)].sort();
+  const bodyHash = createHash('sha256')
+    .update(JSON.stringify([uniqueDates, start, end, terms]))
+    .digest();
+
+  return db.transaction().execute(async (trx) => {
+    // The lock serializes retries, and keeps the clinic's location fixed while it is copied.
+    const clinic = await lockOwnClinic(trx, ownerUserId);
+    const now = clock.now();
+    const request = requestId ? { clinicId: clinic.id, requestId, bodyHash } : null;
+    const earlierResult = request && (await findEarlierResult(trx, request, now));
+    if (earlierResult) return earlierResult;
+
+    assertClinicApproved(clinic);
+    for (const date of uniqueDates) assertValidSchedule({ date, start }, 'dates', now);
+    const { id: clinicId, prefecture, lat, lng } = clinic;
+    const sharedValues = {
+      ...terms,
+      startTime: start,
+      endTime: end,
+      clinicId,
+      prefecture,
+      lat,
+      lng,
+      createdAt: now,
+    };
+    const postings = await trx
+      .insertInto('postings')
+      .values(uniqueDates.map((date) => ({ ...sharedValues, date })))
+      .returning(POSTING_COLUMNS)
+      .execute();
+    if (request) {
+      const postingIds = postings.map((posting) => posting.id);
+      await trx
+        .insertInto('postingRequests')
+        .values({ ...request, postingIds })
+        .execute();
+    }
+    return postings;
+  });
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/{core,server}/**/*.test.ts'],
+    globalSetup: 'test/support/template-database.ts',
+    setupFiles: 'test/support/property-settings.ts',
+    // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
