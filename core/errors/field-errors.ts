@@ -26,7 +26,12 @@ function toFieldError(issue: z.core.$ZodIssue): FieldError {
   if (issue.code === 'too_big' && issue.origin === 'string')
     return { code: 'too_long', max: Number(issue.maximum) };
   if (issue.code === 'too_small' && issue.origin !== 'number') return { code: 'required' };
-  return { code: 'invalid_value' };
+  return { code: issue.input === undefined || issue.input === null ? 'required' : 'invalid_value' };
+}
+
+/** Validates with the detail that `toFieldErrors` needs to tell a missing value from a wrong one. */
+export function validateInput<Output>(schema: z.ZodType<Output>, input: unknown) {
+  return schema.safeParse(input, { reportInput: true });
 }
 
 /** Keeps the first issue of each field. An issue on the whole input has the key `body`. */

@@ -1,5 +1,6 @@
 import { signUpSchema, type signInEndpoint, type User } from '@inlay/core/api/auth';
 import type { ParsedInput } from '@inlay/core/api/endpoint';
+import { validateInput } from '@inlay/core/errors/field-errors';
 import type { AppContext } from '../context.ts';
 import { ApiError, createValidationError } from '../http/api-error.ts';
 import { consumeCode } from './challenges.ts';
@@ -24,7 +25,7 @@ export async function exchangeCodeForTicket(
 }
 
 async function signUpNewUser({ db, clock }: AppContext, phone: string, body: SignInBody) {
-  const result = signUpSchema.safeParse(body);
+  const result = validateInput(signUpSchema, body);
   if (!result.success) throw createValidationError(result.error);
   const passwordHash = await hashPassword(body.password);
   return db.transaction().execute(async (trx) => {

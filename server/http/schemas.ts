@@ -1,3 +1,4 @@
+import { validateInput } from '@inlay/core/errors/field-errors';
 import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 import { ApiError, createValidationError } from './api-error.ts';
@@ -5,7 +6,7 @@ import { ApiError, createValidationError } from './api-error.ts';
 /** Validates requests against their zod schemas, and strips undeclared fields from responses. */
 export function addSchemaCompilers(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (data) => {
-    const result = schema.safeParse(data ?? {});
+    const result = validateInput(schema, data ?? {});
     if (result.success) return { value: result.data };
     if (httpPart === 'params')
       return { error: new ApiError('not_found', 'A path parameter is malformed') };

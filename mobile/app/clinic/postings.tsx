@@ -1,0 +1,61 @@
+import { POSTING_PERIODS, type PostingPeriod } from '@inlay/core/api/postings';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { OwnPostingCard } from '@/components/postings/OwnPostingCard';
+import { Segments } from '@/components/Segments';
+import { TabScreen } from '@/components/TabScreen';
+import { useMeQuery } from '@/hooks/useMe';
+import { useOwnPostings } from '@/hooks/usePostings';
+
+export function PostingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const meQuery = useMeQuery();
+  const [period, setPeriod] = useState<PostingPeriod>('upcoming');
+  const query = useOwnPostings(period);
+  const disabledReasons = {
+    approved: undefined,
+    pending: t('postings.clinicPending'),
+    rejected: t('postings.clinicRejected'),
+  };
+
+  return (
+    <TabScreen dataUpdatedAt={query.dataUpdatedAt}>
+      <PagedList
+        query={query}
+        onRefresh={() => Promise.all([query.refetch(), meQuery.refetch()])}
+        getKey={(posting) => posting.id}
+        renderItem={(posting) => <OwnPostingCard posting={posting} />}
+        emptyState={
+          <EmptyState
+            icon="clipboard"
+            title={t(`postings.empty.${period}.title`)}
+            hint={t(`postings.empty.${period}.hint`)}
+          />
+        }
+        header={
+          <>
+            <Button
+              icon="plus"
+              label={t('postings.newPosting')}
+              disabledReason={disabledReasons[meQuery.data?.clinic?.verified ?? 'pending']}
+              onPress={() => navigation.navigate('NewPosting')}
+            />
+            <Segments
+              options={POSTING_PERIODS.map((value) => ({
+                value,
+                label: t(`postings.periods.${value}`),
+              }))}
+              value={period}
+              onChange={setPeriod}
+            />
+          </>
+        }
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { reasonField } from '@inlay/core/api/fields';
+import { MAX_REASON_LENGTH } from '@inlay/core/rules/postings';
+import type { PropsWithChildren } from 'react';
+import { z } from 'zod';
+import { Sheet } from '@/components/Sheet';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+const reasonSchema = z.object({ reason: reasonField });
+
+interface ReasonSheetProps {
+  title: string;
+  fieldLabel: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  onSubmit(reason: string): Promise<unknown>;
+  onClose(): void;
+}
+
+/** Asks for a required reason or note. `children` appears above the input. */
+export function ReasonSheet({
+  title,
+  fieldLabel,
+  submitLabel,
+  isDestructive,
+  onSubmit,
+  onClose,
+  children,
+}: PropsWithChildren<ReasonSheetProps>) {
+  const form = useSchemaForm({
+    defaultValues: { reason: '' },
+    schema: reasonSchema,
+    async onSubmit({ reason }) {
+      await onSubmit(reason);
+      onClose();
+    },
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {children}
+      <form.AppField name="reason">
+        {(field) => <field.Text multiline label={fieldLabel} characterLimit={MAX_REASON_LENGTH} />}
+      </form.AppField>
+      <form.AppForm>
+        <form.SubmitButton variant={isDestructive ? 'danger' : 'primary'} label={submitLabel} />
+      </form.AppForm>
+    </Sheet>
+  );
+}

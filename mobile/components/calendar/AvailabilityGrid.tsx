@@ -1,0 +1,85 @@
+import { findDateViolation } from '@inlay/core/rules/postings';
+import { addMonthsToMonth, getMonthOfDate, getWeekday } from '@inlay/core/rules/time';
+import { useCallback } from 'react';
+import { CalendarCard } from '@/components/calendar/CalendarCard';
+import { DayCell } from '@/components/calendar/DayCell';
+import { CalendarLegend } from '@/components/calendar/DayMarks';
+import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { PeriodHeader } from '@/components/calendar/PeriodHeader';
+import { QueryFallback, RefreshFailureNotice } from '@/components/QueryFallback';
+import { useAvailabilityActions } from '@/hooks/useAvailabilityActions';
+import { useCalendarMonth, useScheduleByDate } from '@/hooks/useCalendar';
+import type { CalendarSelection } from '@/hooks/useCalendarSelection';
+import { useToday } from '@/store/clock';
+import type { DayState } from '@/utils/availability';
+import { formatDate } from '@/utils/format';
+
+export function AvailabilityGrid({ selection }: { selection: CalendarSelection }) {
+  const { month, selectedDate, selectDate, selectWeekday, showMonth, showToday } = selection;
+  const today = useToday();
+  const { query, days } = useCalendarMonth(month);
+  const entriesByDate = useScheduleByDate(month);
+  const { markDays, clearDays } = useAvailabilityActions();
+
+  const handleDayPress = useCallback(
+    (day: DayState, isSelected: boolean) => {
+      const isEditable = findDateViolation(day.date, today) === null;
+      if (isEditable && day.available && isSelected) {
+        clearDays([day]);
+        selectDate(null);
+        return;
+      }
+      if (isEditable && !day.available) markDays([day]);
+      selectDate(day.date);
+    },
+    [today, markDays, clearDays, selectDate],
+  );
+
+  function handleWeekdayPress(weekday: number) {
+    const unmarkedDays = (days ?? []).filter(
+      (day) =>
+        getWeekday(day.date) === weekday &&
+        !day.available &&
+        findDateViolation(day.date, today) === null,
+    );
+    if (unmarkedDays.length > 0) markDays(unmarkedDays);
+    selectWeekday(weekday);
+  }
+
+  function renderDay(date: string) {
+    const day = days?.find((candidate) => candidate.date === date);
+    return (
+      day && (
+        <DayCell
+          day={day}
+          entries={entriesByDate?.[date]}
+          today={today}
+          isSelected={date === selectedDate}
+          onPress={handleDayPress}
+        />
+      )
+    );
+  }
+
+  const stepMonth = (step: number) => showMonth(addMonthsToMonth(month, step));
+
+  return (
+    <>
+      <RefreshFailureNotice query={query} />
+      <CalendarCard onStep={stepMonth}>
+        <PeriodHeader
+          unit="month"
+          title={formatDate(month, 'month')}
+          onStep={stepMonth}
+          onPressToday={month === getMonthOfDate(today) ? undefined : showToday}
+        />
+        {days ? (
+          <MonthGrid month={month} renderDay={renderDay} onPressWeekday={handleWeekdayPress} />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+        <CalendarLegend />
+      </CalendarCard>
+    </>
+  );
+}

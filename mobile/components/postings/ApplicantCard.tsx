@@ -1,0 +1,107 @@
+import type { Applicant } from '@inlay/core/api/applications';
+import { getApplicationStatusAt, listApplicationActions } from '@inlay/core/rules/applications';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
+import { Icon } from '@/components/Icon';
+import { IconText } from '@/components/IconText';
+import { Column, Row } from '@/components/Layout';
+import { Rating } from '@/components/Rating';
+import { StatusTag } from '@/components/StatusTag';
+import { Touchable } from '@/components/Touchable';
+import { useAcceptApplication, useDeclineApplication } from '@/hooks/useApplications';
+import { useNow } from '@/store/clock';
+import { requestConfirmation } from '@/store/confirmation';
+import { formatInstant, formatName, formatYen } from '@/utils/format';
+
+function AnswerButtons({ applicant }: { applicant: Applicant }) {
+  const { t } = useTranslation();
+  const accept = useAcceptApplication();
+  const decline = useDeclineApplication();
+
+  async function confirmDecline() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'user-x',
+      title: t('postings.applicants.declineTitle', {
+        name: formatName(applicant.worker.displayName),
+      }),
+      message: t('postings.applicants.declineMessage'),
+      confirmLabel: t('postings.applicants.decline'),
+      isDestructive: true,
+    });
+    if (isConfirmed) decline.mutate(applicant.id);
+  }
+
+  return (
+    <>
+      <IconText
+        icon="clock"
+        color="warning"
+        text={t('postings.applicants.answerBy', { deadline: formatInstant(applicant.expiresAt) })}
+      />
+      <Row align="flex-start">
+        <Button
+          fill
+          needsConnection
+          variant="secondary"
+          label={t('postings.applicants.decline')}
+          isLoading={decline.isPending}
+          onPress={confirmDecline}
+        />
+        <Button
+          fill
+          needsConnection
+          label={t('postings.applicants.accept')}
+          isLoading={accept.isPending}
+          onPress={() => accept.mutate(applicant.id)}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function ApplicantCard({ applicant }: { applicant: Applicant }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { worker, posting } = applicant;
+  const status = getApplicationStatusAt(applicant, now);
+
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('WorkerProfile', { workerId: worker.userId })}>
+        <Row gap="md">
+          <Avatar name={worker.displayName} photoId={worker.photoId} size={48} />
+          <Column fill gap="none">
+            <AppText bold numberOfLines={2}>
+              {formatName(worker.displayName)}
+            </AppText>
+            <Rating {...worker} />
+          </Column>
+          <Icon name="chevron-right" color="hint" />
+        </Row>
+      </Touchable>
+      <Column gap="xs">
+        <DetailRow
+          label={t('postings.applicants.desiredWage')}
+          value={formatYen(worker.desiredWage)}
+        />
+        <DetailRow label={t('postings.applicants.postedWage')} value={formatYen(posting.wage)} />
+      </Column>
+      {listApplicationActions(applicant, 'clinic', now).length > 0 ? (
+        <AnswerButtons applicant={applicant} />
+      ) : (
+        <Row>
+          <StatusTag
+            tone={status === 'accepted' ? 'success' : 'neutral'}
+            label={t(`postings.applicants.statuses.${status}`)}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,4 @@
+/** Background work that runs while an account with a profile is signed in. */
+export function SessionEffects() {
+  return null;
+}

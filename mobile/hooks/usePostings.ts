@@ -1,0 +1,64 @@
+import type { PostingDetail, PostingPeriod } from '@inlay/core/api/postings';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { BOOKING_QUERY_ROOTS, queryRoots } from '@/constants/queryKeys';
+import {
+  cancelPosting,
+  closePosting,
+  createPostings,
+  fetchOwnPosting,
+  fetchOwnPostings,
+  fetchPosting,
+  updatePosting,
+  type PostingUpdate,
+} from '@/services/postings.service';
+import { getCachedListItemOptions, getOfflineOptions, pagingOptions } from '@/utils/queryClient';
+
+const FORM_META = { isErrorHandled: true, invalidates: BOOKING_QUERY_ROOTS };
+
+export function usePosting(postingId: string) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: [queryRoots.postings, 'detail', postingId],
+    queryFn: () => fetchPosting(postingId),
+    ...getCachedListItemOptions<PostingDetail>(queryClient, 'postings', postingId),
+    ...getOfflineOptions('optional'),
+  });
+}
+
+export function useOwnPosting(postingId: string) {
+  return useQuery({
+    queryKey: [queryRoots.postings, 'own', postingId],
+    queryFn: () => fetchOwnPosting(postingId),
+    staleTime: 0,
+  });
+}
+
+export function useOwnPostings(period: PostingPeriod) {
+  return useInfiniteQuery({
+    queryKey: [queryRoots.postings, 'ownList', period],
+    queryFn: ({ pageParam }) => fetchOwnPostings(period, pageParam),
+    ...pagingOptions,
+  });
+}
+
+export function useCreatePostings() {
+  return useMutation({ mutationFn: createPostings, meta: FORM_META });
+}
+
+export function useUpdatePosting(postingId: string) {
+  return useMutation({
+    mutationFn: (body: PostingUpdate) => updatePosting(postingId, body),
+    meta: FORM_META,
+  });
+}
+
+export function useClosePosting() {
+  return useMutation({ mutationFn: closePosting, meta: { invalidates: BOOKING_QUERY_ROOTS } });
+}
+
+export function useCancelPosting(postingId: string) {
+  return useMutation({
+    mutationFn: (reason: string) => cancelPosting(postingId, reason),
+    meta: FORM_META,
+  });
+}

@@ -1,0 +1,3 @@
+import { defineMessages } from '@/locales/defineMessages';
+
+export const messageErrors = defineMessages({ en: {}, ja: {} });

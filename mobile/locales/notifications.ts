@@ -1,0 +1,3 @@
+import { defineMessages } from '@/locales/defineMessages';
+
+export const notifications = defineMessages({ en: {}, ja: {} });

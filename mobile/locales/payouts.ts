@@ -1,0 +1,3 @@
+import { defineMessages } from '@/locales/defineMessages';
+
+export const payouts = defineMessages({ en: {}, ja: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '@/locales/defineMessages';
+
+export const reviews = defineMessages({ en: {}, ja: {} });
