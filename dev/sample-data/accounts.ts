@@ -1,4 +1,5 @@
 import { phoneField } from '@inlay/core/api/auth';
+import type { AppContext } from '@inlay/server/context';
 import {
   insertClinic,
   insertWorker,
@@ -19,6 +20,12 @@ export interface SampleAccounts {
   otherHygienists: Account[];
   otherClinics: ClinicAccount[];
 }
+
+/** `context.db` is the transaction that loads all the sample data. */
+export type SampleDataStep = (
+  context: Pick<AppContext, 'db' | 'clock' | 'settings'>,
+  accounts: SampleAccounts,
+) => Promise<void>;
 
 const ACCOUNTS_PER_WARD = 3;
 

@@ -1,7 +1,19 @@
 import type { AppContext } from '@inlay/server/context';
 import { sql } from 'kysely';
-import { insertSampleAccounts } from './accounts.ts';
+import { insertSampleAccounts, type SampleDataStep } from './accounts.ts';
 import { insertSampleBookings } from './bookings.ts';
+import { insertSampleMessages } from './messages.ts';
+import { insertSamplePayouts } from './payouts.ts';
+import { insertSampleReviews } from './reviews.ts';
+import { insertSampleShifts } from './shifts.ts';
+
+const STEPS: SampleDataStep[] = [
+  insertSampleBookings,
+  insertSampleShifts,
+  insertSampleReviews,
+  insertSampleMessages,
+  insertSamplePayouts,
+];
 
 /** Fills an empty database with made-up data dated from today. A database in use is left alone. */
 export function loadSampleData({ db, clock, settings }: AppContext): Promise<void> {
@@ -11,6 +23,6 @@ export function loadSampleData({ db, clock, settings }: AppContext): Promise<voi
     if (existingUser) return;
     const context = { db: trx, clock, settings };
     const accounts = await insertSampleAccounts(context);
-    await insertSampleBookings(context, accounts);
+    for (const runStep of STEPS) await runStep(context, accounts);
   });
 }

@@ -1,0 +1,3 @@
+import type { SampleDataStep } from './accounts.ts';
+
+export const insertSampleReviews: SampleDataStep = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { SampleDataStep } from './accounts.ts';
+
+export const insertSampleShifts: SampleDataStep = () => Promise.resolve();
