@@ -1,13 +1,12 @@
 import { createDatabase, dropDatabase } from '@inlay/dev/database';
-import { createDevContext } from '@inlay/dev/server/context';
-import { getDevEnvironment } from '@inlay/dev/server/settings';
 import { buildApp } from '@inlay/server/app';
 import { createJobPool } from '@inlay/server/db/connection';
-import { createTaskList, runSweeps } from '@inlay/server/jobs';
+import { createTaskList } from '@inlay/server/jobs';
 import { Logger, runOnce } from 'graphile-worker';
 import { afterAll, afterEach, beforeAll, beforeEach, inject, vi } from 'vitest';
-import { bindBuilders, TEST_NOW } from './builders.ts';
+import { TEST_NOW } from './builders.ts';
 import { generateDatabaseUrl } from './database-url.ts';
+import { addServerControls, createTestContext } from './server-controls.ts';
 
 /** One statement, so that foreign keys are checked only after every table is empty. */
 async function deleteAllRows(pool) {
@@ -27,20 +26,8 @@ async function deleteAllRows(pool) {
  */
 export function setUpTestServer(environment = {}) {
   const databaseUrl = generateDatabaseUrl();
-  const server = {
+  const server = addServerControls({
     databaseUrl,
-    context: undefined,
-    app: undefined,
-    ...bindBuilders(() => server.context),
-
-    /** `account` is a builder's result, or null to send no token. */
-    async request(account, method, url, body?) {
-      const headers = account ? { authorization: `Bearer ${account.token}` } : {};
-      const response = await server.app.inject({ method, url, headers, body });
-      return { status: response.statusCode, body: response.json() };
-    },
-    setTime: (instant) => server.context.clock.setTime(instant),
-    runSweeps: () => runSweeps(server.context),
     async runJobs() {
       const pgPool = createJobPool(databaseUrl, 2, server.context.logger);
       const taskList = createTaskList(server.context);
@@ -52,28 +39,16 @@ export function setUpTestServer(environment = {}) {
       });
       await pgPool.end();
     },
-    async listNotificationTypes(account) {
-      const rows = await server.runSql(
-        'select type from notifications where user_id = $1 order by id',
-        [account.userId],
-      );
-      return rows.map((row) => row.type);
-    },
     async resetState() {
       await deleteAllRows(server.context.pool);
       for (const messages of Object.values(server.context.outbox)) messages.length = 0;
       server.setTime(TEST_NOW);
     },
-  };
+  });
 
   beforeAll(async () => {
     await createDatabase(databaseUrl, inject('templateUrl'));
-    server.context = createDevContext({
-      ...getDevEnvironment(),
-      LOG_LEVEL: 'error',
-      DATABASE_URL: databaseUrl,
-      ...environment,
-    });
+    server.context = createTestContext({ DATABASE_URL: databaseUrl, ...environment });
     server.app = await buildApp(server.context);
   });
   beforeEach(() => server.resetState());
