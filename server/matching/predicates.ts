@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_KM } from '@inlay/core/rules/geo';
+import { RADIUS_KM_RANGE } from '@inlay/core/rules/matching';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
 // The SQL form of `isMatchingPosting` in core/rules/matching.ts. The fragments expect these aliases:
@@ -29,9 +30,17 @@ function buildScheduleCondition(now: Expression<string>): RawBuilder<boolean> {
       or (posting.start_time >= day.start_time and posting.end_time <= day.end_time))`;
 }
 
+// Implied by isWithinRadius, but independent of each worker's radius, so it can bound an index scan.
+const maxLatitudeDelta = sql`(${sql.lit(RADIUS_KM_RANGE.max)}::float8 / ${KM_PER_DEGREE})`;
+const maxLongitudeDelta = sql`(${maxLatitudeDelta} / cos(radians(posting.lat)))`;
+const isWithinMaxRadius = sql<boolean>`
+  area.lat between posting.lat - ${maxLatitudeDelta} and posting.lat + ${maxLatitudeDelta}
+  and area.lng between posting.lng - ${maxLongitudeDelta} and posting.lng + ${maxLongitudeDelta}`;
+
 /** The whole rule as one condition, for queries that start from a posting and look for workers. */
 export function buildMatchCondition(now: Expression<string>): RawBuilder<boolean> {
-  return sql`(${buildScheduleCondition(now)} and (${isInPrefectures} or (${isWithinRadius})))`;
+  return sql`(${buildScheduleCondition(now)} and (${isInPrefectures}
+    or (${isWithinMaxRadius} and ${isWithinRadius})))`;
 }
 
 /**
@@ -40,7 +49,7 @@ export function buildMatchCondition(now: Expression<string>): RawBuilder<boolean
  */
 export function selectMatchingPostings(now: Expression<string>): RawBuilder<unknown> {
   const selectScheduled = sql`
-    select posting.id, posting.lat, posting.lng, posting.wage, posting.starts_at
+    select posting.id, posting.clinic_id, posting.lat, posting.lng, posting.wage, posting.starts_at
     from postings posting
     where ${buildScheduleCondition(now)}`;
   return sql`(

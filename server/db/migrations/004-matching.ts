@@ -24,9 +24,16 @@ language sql immutable parallel safe as $$
 $$;
 
 create index postings_by_location on postings (role, date, lat, lng)
-  include (prefecture, starts_at, start_time, end_time, wage, id) where status = 'open';
+  include (starts_at, start_time, end_time, id, clinic_id, wage, prefecture) where status = 'open';
 create index postings_by_prefecture on postings (prefecture, role, date)
-  include (lat, lng, starts_at, start_time, end_time, wage, id) where status = 'open';
+  include (lat, lng, starts_at, start_time, end_time, id, clinic_id, wage) where status = 'open';
+
+-- For the reverse direction: the workers who match a posting.
+create index availabilities_by_date on availabilities (date, worker_id)
+  include (start_time, end_time);
+create index workers_by_location on worker_profiles (qualification, lat, lng)
+  include (user_id, radius_km, prefectures, verified, desired_wage);
+create index workers_by_prefecture on worker_profiles using gin (prefectures);
 
 -- Index-only scans need a current visibility map.
 alter table postings set (
