@@ -1,5 +1,5 @@
 import type { OfferState, OfferType } from '@inlay/core/rules/enums';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../db/columns.ts';
 
 export interface OfferTables {
@@ -11,5 +11,6 @@ export interface OfferTables {
     note: string;
     state: OfferState;
     createdAt: Timestamp;
+    sequenceNumber: GeneratedAlways<number>;
   };
 }
