@@ -10,12 +10,15 @@ const commaSeparatedList = z
       .filter(Boolean),
   );
 
+const hexKey = z
+  .string()
+  .regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits, as from `openssl rand -hex 32`');
+
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(5).max(100).default(10),
-  SECRET_KEY: z
-    .string()
-    .regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits, as from `openssl rand -hex 32`'),
+  SECRET_KEY: hexKey,
+  BANK_DATA_KEY: hexKey,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -34,7 +37,7 @@ const productionSettingsSchema = settingsSchema.extend({ GATEWAY_MODULE: z.strin
 
 export class SettingsError extends Error {}
 
-function parseEnvironment<Output>(
+export function parseEnvironment<Output>(
   schema: z.ZodType<Output>,
   environment: NodeJS.ProcessEnv,
 ): Output {
