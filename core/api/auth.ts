@@ -63,12 +63,13 @@ export type User = z.output<typeof userSchema>;
 export const requestCodeEndpoint = defineEndpoint({
   method: 'POST',
   path: '/auth/sms/request',
-  summary: 'Send an SMS code. The change_password and change_phone purposes need a token.',
+  summary:
+    "Send an SMS code. change_phone and change_password need a token. A change_password code always goes to the account's own number, so it needs no phone.",
   access: 'public',
   body: z.object({
-    phone: phoneField,
+    phone: phoneField.optional(),
     purpose: z.enum(CODE_PURPOSES).default('sign_in'),
-    language: z.enum(LANGUAGES).default('ja'),
+    language: z.enum(LANGUAGES).optional(),
   }),
   response: z.object({ challengeId: z.string(), resendAt: z.string() }),
 });
@@ -79,7 +80,12 @@ export const verifyCodeEndpoint = defineEndpoint({
   summary: 'Exchange an SMS code for a ticket.',
   access: 'public',
   body: z.object({ challengeId: idField, code: codeField }),
-  response: z.object({ ticket: z.string(), isNew: z.boolean() }),
+  response: z.object({
+    ticket: z.string(),
+    isNew: z.boolean(),
+    /** For a password reset: where a recovery code can be sent. */
+    maskedEmail: z.string().optional(),
+  }),
 });
 
 export const ticketField = z.string().min(1).max(100);
@@ -100,6 +106,29 @@ export const signInEndpoint = defineEndpoint({
 
 /** The stricter rules that `signInEndpoint` applies to a new account. */
 export const signUpSchema = z.object({ role: z.enum(USER_ROLES), password: newPasswordField });
+
+export const requestRecoveryCodeEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/auth/recovery/request',
+  summary: "Send a recovery code to the account's e-mail address. Needs a reset_password ticket.",
+  access: 'public',
+  body: z.object({ ticket: ticketField, language: z.enum(LANGUAGES).optional() }),
+  response: z.object({ resendAt: z.string() }),
+});
+
+export const resetPasswordEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/auth/password/reset',
+  summary: 'Set a new password with a reset_password ticket and a recovery code, and sign in.',
+  access: 'public',
+  body: z.object({
+    ticket: ticketField,
+    code: codeField,
+    newPassword: newPasswordField,
+    language: z.enum(LANGUAGES).optional(),
+  }),
+  response: signInEndpoint.response,
+});
 
 export const signOutEndpoint = defineEndpoint({
   method: 'POST',

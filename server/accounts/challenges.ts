@@ -1,95 +1,118 @@
-import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
-import type { CodePurpose } from '@inlay/core/api/auth';
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MINUTES,
-  CODE_RESEND_SECONDS,
-  MAX_CODE_ATTEMPTS,
-} from '@inlay/core/rules/credentials';
-import type { Language } from '@inlay/core/rules/enums';
+import { randomUUID, timingSafeEqual } from 'node:crypto';
+import type { CodePurpose, requestCodeEndpoint } from '@inlay/core/api/auth';
+import type { ParsedInput } from '@inlay/core/api/endpoint';
+import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPTS } from '@inlay/core/rules/credentials';
 import { HOUR_MS } from '@inlay/core/rules/time';
-import { addMinutes, addSeconds } from 'date-fns';
-import { sql } from 'kysely';
+import { addMinutes } from 'date-fns';
 import type { AppContext } from '../context.ts';
-import { ApiError, createFieldError } from '../http/api-error.ts';
-import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
+import { createFieldError } from '../http/api-error.ts';
+import { consumeRateLimit, getAddressSubject, type RateLimit } from '../http/rate-limits.ts';
 import { computeHmac } from '../secrets.ts';
-import { formatCodeText, sendSms } from './sms.ts';
+import {
+  createExpiredCodeError,
+  createResendError,
+  createWrongCodeError,
+  generateCode,
+  getResendTime,
+  isResendAllowed,
+} from './codes.ts';
+import { sendSms } from './delivery.ts';
+import { formatCodeSms } from './texts.ts';
+import { getUser } from './users.ts';
 
 const PHONE_LIMIT: RateLimit = { name: 'codes_per_phone', maxCount: 10, windowMs: HOUR_MS };
+const USER_LIMIT: RateLimit = { name: 'codes_per_user', maxCount: 10, windowMs: HOUR_MS };
 // Mobile carriers put many subscribers behind one address.
 const ADDRESS_LIMIT: RateLimit = { name: 'codes_per_address', maxCount: 200, windowMs: HOUR_MS };
 
-interface CodeRequest {
-  phone: string;
-  purpose: CodePurpose;
-  language: Language;
+type CodeRequest = ParsedInput<typeof requestCodeEndpoint>['body'] & {
   /** The signed-in requester, for the purposes that need a token. */
   userId: string | null;
   clientAddress: string;
+};
+
+/** Each key has at most one challenge, so a newer request ends the earlier code. */
+interface ChallengeKey {
+  phone: string;
+  purpose: CodePurpose;
+  requesterHash: Buffer;
 }
 
-export function generateCode(): string {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+/** Never looks up `request.phone`: whether it has an account shows only after a right code. */
+async function getRecipient({ db }: AppContext, request: CodeRequest) {
+  const user = request.userId ? await getUser(db, request.userId) : null;
+  const phone = request.purpose === 'change_password' ? user?.phone : request.phone;
+  if (!phone) throw createFieldError('phone', { code: 'required' }, 'is required');
+  if (request.purpose === 'change_phone' && phone === user?.phone) {
+    throw createFieldError('phone', { code: 'same_phone' }, "is already the account's number");
+  }
+  return { phone, language: request.language ?? user?.language ?? 'ja' };
 }
 
-/** Replaces the requester's earlier challenge for this phone and purpose, and returns the new id. */
+async function assertResendAllowed({ db }: AppContext, key: ChallengeKey, now: Date) {
+  const earlierChallenge = await db
+    .selectFrom('smsChallenges')
+    .select(isResendAllowed('smsChallenges', now).as('isResendAllowed'))
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+  if (earlierChallenge && !earlierChallenge.isResendAllowed) throw createResendError();
+}
+
+/** Returns the new challenge's id. Of concurrent requests for one key, only one succeeds. */
 async function storeChallenge(
   { db, settings }: AppContext,
-  request: CodeRequest,
+  owner: ChallengeKey & { userId: string | null },
   code: string,
   now: Date,
 ): Promise<string> {
   const id = randomUUID();
   const challenge = {
+    ...owner,
     id,
-    phone: request.phone,
-    purpose: request.purpose,
-    userId: request.userId,
-    requesterHash: computeHmac(settings, 'requester', request.userId ?? request.clientAddress),
     codeHash: computeHmac(settings, 'sms_code', id, code),
     attemptCount: 0,
     isUsed: false,
     createdAt: now,
     expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES),
   };
-  const storedRow = await db
+  await db
     .insertInto('smsChallenges')
     .values(challenge)
     .onConflict((conflict) =>
       conflict
         .columns(['phone', 'purpose', 'requesterHash'])
         .doUpdateSet(challenge)
-        .where(
-          sql`abs(extract(epoch from excluded.created_at - sms_challenges.created_at))`,
-          '>=',
-          CODE_RESEND_SECONDS,
-        ),
+        .where(isResendAllowed('smsChallenges', now)),
     )
     .returning('id')
-    .executeTakeFirst();
-  if (!storedRow)
-    throw new ApiError(
-      'resend_too_soon',
-      `Code requests must be ${CODE_RESEND_SECONDS} seconds apart`,
-    );
+    .executeTakeFirstOrThrow(createResendError);
   return id;
 }
 
 export async function requestCode(context: AppContext, request: CodeRequest) {
+  const { purpose, userId } = request;
+  const { phone, language } = await getRecipient(context, request);
+  const addressSubject = getAddressSubject(request.clientAddress);
+  const requesterHash = computeHmac(context.settings, 'requester', userId ?? addressSubject);
+  const key = { phone, purpose, requesterHash };
   const now = context.clock.now();
+
+  // In this order, a request that is too soon uses no quota, and a refused one ends no code.
+  await assertResendAllowed(context, key, now);
+  await consumeRateLimit(context, ADDRESS_LIMIT, addressSubject);
+  if (userId) await consumeRateLimit(context, USER_LIMIT, userId);
+  await consumeRateLimit(context, PHONE_LIMIT, phone);
+
   const code = generateCode();
-  await consumeRateLimit(context, ADDRESS_LIMIT, request.clientAddress);
-  const challengeId = await storeChallenge(context, request, code, now);
+  const challengeId = await storeChallenge(context, { ...key, userId }, code, now);
   try {
-    await consumeRateLimit(context, PHONE_LIMIT, request.phone);
-    await sendSms(context, { phone: request.phone, text: formatCodeText(code, request.language) });
+    await sendSms(context, { phone, text: formatCodeSms(purpose, code, language) });
   } catch (error) {
     // An unsent code must not delay the next request.
     await context.db.deleteFrom('smsChallenges').where('id', '=', challengeId).execute();
     throw error;
   }
-  return { challengeId, resendAt: addSeconds(now, CODE_RESEND_SECONDS).toISOString() };
+  return { challengeId, resendAt: getResendTime(now) };
 }
 
 interface CodeAttempt {
@@ -97,14 +120,6 @@ interface CodeAttempt {
   code: string;
   purposes: CodePurpose[];
   userId: string | null;
-}
-
-function createExpiredCodeError(): ApiError {
-  return createFieldError(
-    'code',
-    { code: 'code_expired' },
-    'is expired, used, replaced or out of attempts',
-  );
 }
 
 /** Checks a code and marks it used. Call it outside any transaction: a failed attempt must persist. */
@@ -129,7 +144,7 @@ export async function consumeCode({ db, settings, clock }: AppContext, attempt: 
       computeHmac(settings, 'sms_code', attempt.challengeId, attempt.code),
     )
   ) {
-    throw createFieldError('code', { code: 'wrong_code' }, 'is incorrect');
+    throw createWrongCodeError();
   }
 
   const usedRow = await updateUnusedChallenge

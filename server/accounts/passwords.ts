@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '@inlay/core/rules/time';
 import { hash, verify } from '@node-rs/argon2';
 import type { AppContext } from '../context.ts';
-import { createFieldError } from '../http/api-error.ts';
+import type { Transaction } from '../db/connection.ts';
+import { createFieldError, type ApiError } from '../http/api-error.ts';
 import { consumeRateLimit, resetRateLimit, type RateLimit } from '../http/rate-limits.ts';
+import { lockActiveUser } from './users.ts';
 
 // The library's default algorithm is argon2id. memoryCost is in KiB.
 const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -16,13 +18,23 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password, ARGON2_OPTIONS);
 }
 
-/** Throws 422 on `field` for a wrong password, and 429 after too many. */
-export async function verifyPassword(
+function createWrongPasswordError(field: string): ApiError {
+  return createFieldError(field, { code: 'wrong_password' }, 'is incorrect');
+}
+
+interface PasswordProof {
+  userId: string;
+  passwordHash: string;
+  field: string;
+}
+
+/** Like `verifyPassword`, and returns the proof that `lockProvenUser` needs. */
+export async function provePassword(
   context: AppContext,
   userId: string,
   password: string,
   field = 'currentPassword',
-): Promise<void> {
+): Promise<PasswordProof> {
   // Counted before the check, so that concurrent guesses cannot exceed the limit.
   await consumeRateLimit(context, PASSWORD_ATTEMPT_LIMIT, userId);
   const { passwordHash } = await context.db
@@ -31,7 +43,29 @@ export async function verifyPassword(
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   if (!passwordHash || !(await verify(passwordHash, password))) {
-    throw createFieldError(field, { code: 'wrong_password' }, 'is incorrect');
+    throw createWrongPasswordError(field);
   }
-  await resetRateLimit(context, PASSWORD_ATTEMPT_LIMIT, userId);
+  await resetPasswordAttempts(context, userId);
+  return { userId, passwordHash, field };
+}
+
+/** Throws 422 on `field` for a wrong password, and 429 after too many. */
+export async function verifyPassword(
+  context: AppContext,
+  userId: string,
+  password: string,
+  field = 'currentPassword',
+): Promise<void> {
+  await provePassword(context, userId, password, field);
+}
+
+export function resetPasswordAttempts(context: AppContext, userId: string): Promise<void> {
+  return resetRateLimit(context, PASSWORD_ATTEMPT_LIMIT, userId);
+}
+
+/** Locks the user, and refuses a proof whose password was replaced while it was being hashed. */
+export async function lockProvenUser(trx: Transaction, proof: PasswordProof) {
+  const { passwordHash, ...user } = await lockActiveUser(trx, proof.userId);
+  if (passwordHash !== proof.passwordHash) throw createWrongPasswordError(proof.field);
+  return user;
 }

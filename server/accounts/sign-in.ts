@@ -1,13 +1,19 @@
-import { signUpSchema, type signInEndpoint, type User } from '@inlay/core/api/auth';
+import { signUpSchema, type signInEndpoint } from '@inlay/core/api/auth';
 import type { ParsedInput } from '@inlay/core/api/endpoint';
 import { validateInput } from '@inlay/core/errors/field-errors';
+import { maskEmail } from '@inlay/core/input/email';
 import type { AppContext } from '../context.ts';
 import { ApiError, createValidationError } from '../http/api-error.ts';
 import { consumeCode } from './challenges.ts';
-import { hashPassword, verifyPassword } from './passwords.ts';
+import { hashPassword, lockProvenUser, provePassword } from './passwords.ts';
 import { createSession } from './sessions.ts';
-import { consumeTicket, createTicket, getTicketPhone } from './tickets.ts';
-import { findUserByPhone, insertUser } from './users.ts';
+import {
+  consumeTicket,
+  createExpiredTicketError,
+  createTicket,
+  getTicketPhone,
+} from './tickets.ts';
+import { assertNotSuspended, findUserByPhone, insertUser, saveLanguage } from './users.ts';
 
 type SignInBody = ParsedInput<typeof signInEndpoint>['body'];
 
@@ -21,7 +27,12 @@ export async function exchangeCodeForTicket(
     userId: null,
   });
   const user = await findUserByPhone(context.db, proof.phone);
-  return { ticket: await createTicket(context.db, proof, context.clock.now()), isNew: !user };
+  const recoveryEmail = proof.purpose === 'reset_password' && context.mailService && user?.email;
+  return {
+    ticket: await createTicket(context.db, proof, context.clock.now()),
+    isNew: !user,
+    maskedEmail: recoveryEmail ? maskEmail(recoveryEmail) : undefined,
+  };
 }
 
 async function signUpNewUser({ db, clock }: AppContext, phone: string, body: SignInBody) {
@@ -47,11 +58,20 @@ async function signUpNewUser({ db, clock }: AppContext, phone: string, body: Sig
   });
 }
 
-async function signInExistingUser(context: AppContext, user: User, body: SignInBody) {
-  const language = body.language ?? user.language;
+async function signInExistingUser(
+  context: AppContext,
+  { id, phone }: { id: string; phone: string },
+  body: SignInBody,
+) {
+  const proof = await provePassword(context, id, body.password, 'password');
   return context.db.transaction().execute(async (trx) => {
+    // A password or phone change ends the account's tokens, so this one must not be created after it.
+    const user = await lockProvenUser(trx, proof);
+    if (user.phone !== phone) throw createExpiredTicketError();
+    assertNotSuspended(user);
     await consumeTicket(trx, body.ticket);
-    await trx.updateTable('users').set({ language }).where('id', '=', user.id).execute();
+    const language = body.language ?? user.language;
+    await saveLanguage(trx, user.id, language);
     return {
       token: await createSession(trx, user.id, context.clock.now()),
       user: { ...user, language },
@@ -63,8 +83,5 @@ async function signInExistingUser(context: AppContext, user: User, body: SignInB
 export async function signIn(context: AppContext, body: SignInBody) {
   const phone = await getTicketPhone(context.db, body.ticket, 'sign_in', context.clock.now());
   const user = await findUserByPhone(context.db, phone);
-  if (!user) return signUpNewUser(context, phone, body);
-  await verifyPassword(context, user.id, body.password, 'password');
-  if (user.suspendedAt) throw new ApiError('account_suspended', `User ${user.id} is suspended`);
-  return signInExistingUser(context, user, body);
+  return user ? signInExistingUser(context, user, body) : signUpNewUser(context, phone, body);
 }

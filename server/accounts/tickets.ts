@@ -6,9 +6,11 @@ import { createToken, hashToken } from '../secrets.ts';
 
 // A ticket proves that its holder has just received an SMS code at a phone number.
 
-const TICKET_LIFETIME_MINUTES = 10;
+const SIGN_IN_LIFETIME_MINUTES = 10;
+/** A password reset also waits for its second code. */
+const RESET_LIFETIME_MINUTES = 30;
 
-function createExpiredTicketError(): ApiError {
+export function createExpiredTicketError(): ApiError {
   return new ApiError('ticket_expired', 'ticket is expired, used or issued for another purpose');
 }
 
@@ -18,12 +20,14 @@ export async function createTicket(
   now: Date,
 ): Promise<string> {
   const ticket = createToken();
+  const lifetimeMinutes =
+    proof.purpose === 'reset_password' ? RESET_LIFETIME_MINUTES : SIGN_IN_LIFETIME_MINUTES;
   await db
     .insertInto('authTickets')
     .values({
       ...proof,
       ticketHash: hashToken(ticket),
-      expiresAt: addMinutes(now, TICKET_LIFETIME_MINUTES),
+      expiresAt: addMinutes(now, lifetimeMinutes),
     })
     .execute();
   return ticket;

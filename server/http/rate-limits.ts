@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
 import { computeHmac } from '../secrets.ts';
@@ -10,6 +11,20 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowMs: number;
+}
+
+/** An IPv6 subscriber is given a whole prefix, commonly up to this size, and can use any address in it. */
+const IPV6_PREFIX_LENGTH = 56;
+
+/** Returns the subject for a per-address limit: the IPv4 address, or the IPv6 prefix. */
+export function getAddressSubject(clientAddress: string): string {
+  // A trusted proxy can forward text that is not an address, such as `unknown`.
+  if (!ipaddr.isValid(clientAddress)) return clientAddress;
+  const address = ipaddr.process(clientAddress);
+  if (address.kind() === 'ipv4') return address.toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(
+    `${address.toString()}/${IPV6_PREFIX_LENGTH}`,
+  ).toString();
 }
 
 function getWindow({ settings, clock }: AppContext, limit: RateLimit, subject: string) {

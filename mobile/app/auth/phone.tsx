@@ -13,7 +13,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
   const requestCode = useRequestCode();
   const form = useSchemaForm({
     defaultValues: { phone: '' },
-    schema: requestCodeEndpoint.body,
+    schema: requestCodeEndpoint.body.required({ phone: true }),
     async onSubmit({ phone }) {
       const { challengeId } = await requestCode.mutateAsync({ phone });
       navigation.navigate('Code', { phone, challengeId });

@@ -2,15 +2,23 @@ export default `
 create table users (
   id uuid primary key default gen_random_uuid(),
   role text not null check (role in ('worker', 'clinic')),
-  phone text unique check (phone ~ '^\\+81[0-9]{10}$'),
+  phone text check (phone ~ '^\\+81[0-9]{10}$'),
   password_hash text,
+  -- Stored only once it is verified.
+  email text,
   language text not null default 'ja' check (language in ('ja', 'en')),
   created_at timestamptz not null,
   suspended_at timestamptz,
   deleted_at timestamptz,
+  anonymised_at timestamptz,
   constraint active_user_has_credentials
     check (deleted_at is not null or (phone is not null and password_hash is not null))
 );
+-- Partial, so that PostgreSQL does not treat phone as a key. Updating a key conflicts with every
+-- insert that references the user, which can deadlock with a booking.
+create unique index one_user_per_phone on users (phone) where phone is not null;
+create index users_to_anonymise on users (deleted_at)
+  where deleted_at is not null and anonymised_at is null;
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
@@ -37,6 +45,31 @@ create table sms_challenges (
   expires_at timestamptz not null,
   unique (phone, purpose, requester_hash)
 );
+
+-- One-time codes that travel by e-mail or through the operator.
+create table account_codes (
+  user_id uuid not null references users,
+  kind text not null check (kind in ('email_verification', 'email_recovery', 'operator_recovery')),
+  email text,
+  code_hash bytea not null,
+  attempt_count integer not null,
+  created_at timestamptz not null,
+  expires_at timestamptz not null,
+  primary key (user_id, kind)
+);
+
+-- A row is deleted as soon as its gateway accepts it.
+create table security_notices (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users,
+  type text not null,
+  channel text not null check (channel in ('sms', 'mail')),
+  recipient text not null,
+  language text not null,
+  retry_at timestamptz not null,
+  expires_at timestamptz not null
+);
+create index on security_notices (retry_at);
 
 create table auth_tickets (
   ticket_hash bytea primary key,
