@@ -1,1 +1,15 @@
-export const SHIFT_ERROR_STATUSES = {} as const;
+export const SHIFT_ERROR_STATUSES = {
+  end_in_future: 422,
+  change_is_empty: 422,
+  shift_not_booked: 409,
+  shift_not_finished: 409,
+  shift_not_started: 409,
+  shift_started: 409,
+  shift_rebooked: 409,
+  hours_overlap: 409,
+  headcount_exceeded: 409,
+  objection_not_allowed: 409,
+  change_already_pending: 409,
+  change_already_answered: 409,
+  change_unanswerable: 409,
+} as const;

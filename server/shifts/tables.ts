@@ -1,5 +1,6 @@
 import type { ChangeRequestState, PayoutStatus, ShiftStatus } from '@inlay/core/rules/enums';
-import type { Generated } from 'kysely';
+import type { ActualHours, ShiftOutcome } from '@inlay/core/rules/shift-outcomes';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../db/columns.ts';
 
 export interface ShiftTables {
@@ -20,14 +21,22 @@ export interface ShiftTables {
     pay: number | null;
     payoutStatus: Generated<PayoutStatus>;
     paidAmount: Generated<number>;
+    hourReport: ActualHours | null;
+    objectionNote: string | null;
+    objectedAt: Timestamp | null;
+    objectionResolvedAt: Timestamp | null;
+    workerRemindedAt: Timestamp | null;
+    clinicRemindedAt: Timestamp | null;
     createdAt: Timestamp;
   };
   changeRequests: {
     id: Generated<string>;
+    sequenceNumber: GeneratedAlways<number>;
     shiftId: string;
-    proposed: unknown;
+    proposed: ShiftOutcome;
     state: ChangeRequestState;
     workerNote: string | null;
     createdAt: Timestamp;
+    closedAt: Timestamp | null;
   };
 }

@@ -21,6 +21,13 @@ create table shifts (
   payout_status text not null default 'none' check (payout_status in ('none', 'pending', 'paid')),
   -- Yen transferred so far. It differs from pay after a change to a paid shift.
   paid_amount integer not null default 0 check (paid_amount >= 0),
+  -- The worker's own account of the hours: actualStart, actualEnd and breakMinutes.
+  hour_report jsonb,
+  objection_note text check (char_length(objection_note) <= 500),
+  objected_at timestamptz,
+  objection_resolved_at timestamptz,
+  worker_reminded_at timestamptz,
+  clinic_reminded_at timestamptz,
   created_at timestamptz not null,
   constraint actual_times_are_ordered check (actual_start < actual_end),
   constraint only_completed_shift_has_pay check (
@@ -37,16 +44,27 @@ create unique index one_uncancelled_shift_per_application on shifts (application
 create index on shifts (posting_id);
 create index on shifts (worker_id, starts_at, id);
 create index on shifts (clinic_id, starts_at, id);
+create index completed_shifts_by_pair on shifts (worker_id, clinic_id) where status = 'completed';
+create index shifts_to_remind on shifts (starts_at)
+  where status = 'booked' and worker_reminded_at is null;
+create index unconfirmed_shifts on shifts (ends_at) where status = 'booked';
+create index open_objections on shifts (objected_at)
+  where objected_at is not null and objection_resolved_at is null;
 
 create table change_requests (
   id uuid primary key default gen_random_uuid(),
+  -- Orders a shift's requests even when their created_at is equal.
+  sequence_number bigint not null generated always as identity,
   shift_id uuid not null references shifts,
   proposed jsonb not null,
   state text not null check (state in ('pending', 'accepted', 'correction_requested')),
   worker_note text check (char_length(worker_note) <= 500),
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  -- Set when it is accepted, replaced, closed by the clinic or settled by the operator.
+  closed_at timestamptz
 );
-create index on change_requests (shift_id);
+create index on change_requests (shift_id, sequence_number);
+create index open_change_requests on change_requests (shift_id, state) where closed_at is null;
 create unique index one_pending_request_per_shift on change_requests (shift_id)
   where state = 'pending';
 `;
