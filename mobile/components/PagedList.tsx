@@ -13,6 +13,7 @@ interface PagedListProps<Item> {
   getKey(item: Item): string;
   emptyState: ReactElement;
   header?: ReactNode;
+  footer?: ReactNode;
   /** Replaces `query.refetch` for pull-to-refresh, when the header shows other queries too. */
   onRefresh?(): Promise<unknown>;
 }
@@ -24,6 +25,7 @@ export function PagedList<Item>({
   getKey,
   emptyState,
   header,
+  footer,
   onRefresh,
 }: PagedListProps<Item>) {
   const refreshProps = usePullToRefresh(onRefresh ?? query.refetch);
@@ -53,7 +55,12 @@ export function PagedList<Item>({
         ) : null
       }
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
-      ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && <LoadingState />}
+          {footer}
+        </>
+      }
     />
   );
 }
