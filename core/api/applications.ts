@@ -19,13 +19,19 @@ export type Application = z.output<typeof applicationSchema>;
 export const applicantSchema = applicationSchema.extend({
   worker: workerSummarySchema,
   posting: postingSchema,
+  completedShiftCount: z.number(),
+  /** How many of the completed shifts were with the viewing clinic. */
+  sharedShiftCount: z.number(),
+  /** The application's latest shift, if it has ever been accepted. */
+  shiftId: z.string().nullable(),
 });
 export type Applicant = z.output<typeof applicantSchema>;
 
 export const applyEndpoint = defineEndpoint({
   method: 'POST',
   path: '/applications',
-  summary: 'Apply for a posting. Applying again returns the same application.',
+  summary:
+    'Apply for a posting. An invited worker is booked at once. Applying again returns the same application.',
   access: 'worker',
   body: z.object({
     postingId: idField,
@@ -75,7 +81,7 @@ export const listPostingApplicantsEndpoint = defineEndpoint({
 export const listWaitingApplicantsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/me/applicants',
-  summary: "List the clinic's unanswered applications, soonest to expire first.",
+  summary: "List the clinic's unanswered applications, grouped by posting, soonest posting first.",
   access: 'clinic',
   query: pageQuery,
   response: createPageSchema(applicantSchema).extend({ total: z.number() }),

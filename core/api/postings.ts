@@ -7,6 +7,7 @@ import {
   HEADCOUNT_RANGE,
   MAX_DATES_PER_REQUEST,
   MAX_DUTIES_LENGTH,
+  MAX_INVITEES_PER_REQUEST,
   MIN_SHIFT_MINUTES,
 } from '../rules/postings.ts';
 import { getDurationMinutes } from '../rules/time.ts';
@@ -17,6 +18,7 @@ import {
   createRequiredTextField,
   createTextField,
   dateField,
+  idField,
   reasonField,
   timeField,
   wageField,
@@ -51,6 +53,8 @@ export const postingDetailSchema = postingSchema.extend({
     .nullable(),
   /** The worker's booked or completed shift for this posting. */
   shiftId: z.string().nullable(),
+  /** The posting is open and the clinic has accepted the worker in advance: applying books it. */
+  isInvited: z.boolean(),
 });
 export type PostingDetail = z.output<typeof postingDetailSchema>;
 
@@ -59,16 +63,24 @@ export const ownPostingSchema = postingSchema.extend({
   applicationCount: z.number(),
   waitingCount: z.number(),
   bookedCount: z.number(),
+  /** Invitations that have not been taken up. */
+  invitedCount: z.number(),
 });
 export type OwnPosting = z.output<typeof ownPostingSchema>;
 
-const termsShape = {
-  role: z.enum(QUALIFICATIONS),
+const periodShape = {
   start: timeField,
   end: timeField,
   breakMinutes: breakMinutesField.default(0),
+};
+const costShape = {
+  ...periodShape,
   wage: wageField,
   headcount: createIntegerField(HEADCOUNT_RANGE),
+};
+const termsShape = {
+  role: z.enum(QUALIFICATIONS),
+  ...costShape,
   duties: createTextField(MAX_DUTIES_LENGTH),
 };
 
@@ -94,10 +106,17 @@ function findPeriodIssue(period: WorkPeriod) {
   return null;
 }
 
-function checkPeriod(period: WorkPeriod, context: z.RefinementCtx): void {
-  const issue = findPeriodIssue(period);
-  if (issue) context.addIssue({ code: 'custom', ...issue });
-}
+/** Runs whenever the period's own fields are valid, so that a form shows all its errors at once. */
+const periodCheck = z.superRefine<WorkPeriod>(
+  (period, context) => {
+    const issue = findPeriodIssue(period);
+    if (issue) context.addIssue({ code: 'custom', ...issue });
+  },
+  { when: ({ issues }) => issues.every(({ path }) => path?.[0] && !(path[0] in periodShape)) },
+);
+
+/** The terms that determine a posting's cost. */
+export const costTermsSchema = z.object(costShape).check(periodCheck);
 
 export const createPostingsEndpoint = defineEndpoint({
   method: 'POST',
@@ -109,8 +128,10 @@ export const createPostingsEndpoint = defineEndpoint({
       ...termsShape,
       dates: z.array(dateField).min(1).max(MAX_DATES_PER_REQUEST),
       requestId: createRequiredTextField(100).optional(),
+      /** Invited to every date in the same transaction. Anyone who cannot be invited is skipped. */
+      inviteeIds: z.array(idField).max(MAX_INVITEES_PER_REQUEST).optional(),
     })
-    .superRefine(checkPeriod),
+    .check(periodCheck),
   response: z.object({ items: z.array(postingSchema) }),
 });
 
@@ -120,7 +141,7 @@ export const updatePostingEndpoint = defineEndpoint({
   summary: 'Change the terms of a posting that nobody has applied for.',
   access: 'clinic',
   params: idParams,
-  body: z.object({ ...termsShape, date: dateField }).superRefine(checkPeriod),
+  body: z.object({ ...termsShape, date: dateField }).check(periodCheck),
   response: ownPostingSchema,
 });
 
@@ -150,6 +171,23 @@ export const getPostingEndpoint = defineEndpoint({
   access: 'user',
   params: idParams,
   response: postingDetailSchema,
+});
+
+export const otherDateSchema = postingDetailSchema.extend({
+  /** The worker has marked the date, and the posting lies within the day's hours. */
+  isOnMarkedDay: z.boolean(),
+});
+export type OtherDate = z.output<typeof otherDateSchema>;
+
+export const listOtherDatesEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/postings/:id/other-dates',
+  summary:
+    "List the same clinic's other open postings for the worker's role that clash with no booking, soonest first.",
+  access: 'worker',
+  params: idParams,
+  query: pageQuery,
+  response: createPageSchema(otherDateSchema),
 });
 
 export const POSTING_PERIODS = ['upcoming', 'past'] as const;

@@ -7,6 +7,7 @@ export const BOOKING_ERROR_STATUSES = {
   clinic_not_verified: 422,
   worker_not_verified: 422,
   qualification_mismatch: 422,
+  invitee_not_favourite: 422,
   filled: 409,
   overlap: 409,
   posting_closed: 409,

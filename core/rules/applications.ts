@@ -7,7 +7,16 @@ import type {
   VerificationState,
 } from './enums.ts';
 import { getPostingStatusAt } from './postings.ts';
-import { hasOverlap, HOUR_MS, toInstant, type DatedTimeRange } from './time.ts';
+import {
+  addDaysToDate,
+  getJapanDate,
+  getJapanTime,
+  hasOverlap,
+  HOUR_MS,
+  MINUTE_MS,
+  toInstant,
+  type DatedTimeRange,
+} from './time.ts';
 import { listAllowedActions, type TransitionTable } from './transitions.ts';
 
 const EXPIRY_LEAD_MS = 2 * HOUR_MS;
@@ -26,6 +35,27 @@ export function getApplicationExpiry(
   const startsAt = toInstant(posting.date, posting.start);
   const deadline = new Date(startsAt.getTime() - EXPIRY_LEAD_MS);
   return appliedAt < deadline ? deadline : startsAt;
+}
+
+const REMINDER_LEAD_MS = 2 * HOUR_MS;
+const LATE_REMINDER_LEAD_MS = 30 * MINUTE_MS;
+const EARLIEST_REMINDER_TIME = '08:00';
+const EVENING_REMINDER_TIME = '18:00';
+
+/**
+ * Returns when to remind the clinic of an unanswered application: 2 hours before it expires, or the
+ * evening before if the clinic would be closed by then. For an application made after that, it is
+ * 30 minutes before it expires. Returns null if that has passed too.
+ */
+export function getExpiryReminderTime(expiresAt: Date, appliedAt: Date): Date | null {
+  const sameDayReminder = new Date(expiresAt.getTime() - REMINDER_LEAD_MS);
+  const previousDate = addDaysToDate(getJapanDate(sameDayReminder), -1);
+  const reminder =
+    getJapanTime(sameDayReminder) < EARLIEST_REMINDER_TIME
+      ? toInstant(previousDate, EVENING_REMINDER_TIME)
+      : sameDayReminder;
+  const lateReminder = new Date(expiresAt.getTime() - LATE_REMINDER_LEAD_MS);
+  return [reminder, lateReminder].find((instant) => instant > appliedAt) ?? null;
 }
 
 interface ApplicationState {
@@ -86,14 +116,23 @@ export interface BookingCandidate {
   bookedRanges: readonly DatedTimeRange[];
 }
 
+/** Returns why nobody can be booked for the posting. */
+export function findPostingBlock(
+  posting: BookingCandidate['posting'],
+  now: Date,
+): ApplyBlock | null {
+  const status = getPostingStatusAt(posting, now);
+  if (status === 'open') return null;
+  return status === 'filled' ? 'filled' : 'posting_closed';
+}
+
 /** Returns why the worker cannot be booked for the posting. Checked on apply and again on accept. */
 export function findBookingBlock(
   { posting, worker, bookedRanges }: BookingCandidate,
   now: Date,
 ): ApplyBlock | null {
-  const postingStatus = getPostingStatusAt(posting, now);
-  if (postingStatus === 'filled') return 'filled';
-  if (postingStatus !== 'open') return 'posting_closed';
+  const postingBlock = findPostingBlock(posting, now);
+  if (postingBlock) return postingBlock;
   if (posting.role !== worker.qualification) return 'qualification_mismatch';
   if (bookedRanges.some((range) => hasOverlap(range, posting))) return 'overlap';
   if (worker.verified !== 'approved') return 'worker_not_verified';

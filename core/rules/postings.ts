@@ -1,11 +1,20 @@
 import type { PostingStatus } from './enums.ts';
-import { addDaysToDate, getJapanDate, MINUTE_MS, toInstant } from './time.ts';
+import { calculatePay, type WorkPeriod } from './pay.ts';
+import {
+  addDaysToDate,
+  getJapanDate,
+  getJapanTime,
+  MINUTE_MS,
+  toInstant,
+  type TimeRange,
+} from './time.ts';
 import { listAllowedActions, type TransitionTable } from './transitions.ts';
 
 export const MIN_SHIFT_MINUTES = 60;
 export const MIN_LEAD_MINUTES = 30;
 export const MAX_LEAD_DAYS = 365;
 export const MAX_DATES_PER_REQUEST = 31;
+export const MAX_INVITEES_PER_REQUEST = 100;
 export const MAX_DUTIES_LENGTH = 2000;
 export const MAX_REASON_LENGTH = 500;
 export const WAGE_RANGE = { min: 1000, max: 20_000 };
@@ -46,6 +55,32 @@ export function findScheduleViolation(
   const leadMs = toInstant(schedule.date, schedule.start).getTime() - now.getTime();
   if (schedule.date === today && leadMs < MIN_LEAD_MINUTES * MINUTE_MS) return 'start_too_soon';
   return null;
+}
+
+/** A suggested start is a multiple of this, and leaves at least this long to finish the form. */
+const SUGGESTION_STEP_MS = 5 * MINUTE_MS;
+
+/**
+ * Returns the earliest times that can still be posted for today, keeping `end` if the shift stays
+ * long enough. Returns null if no shift fits in the rest of the day.
+ */
+export function suggestSameDayRange(end: string, now: Date): TimeRange | null {
+  const earliestStartMs = now.getTime() + MIN_LEAD_MINUTES * MINUTE_MS;
+  const startMs = (Math.ceil(earliestStartMs / SUGGESTION_STEP_MS) + 1) * SUGGESTION_STEP_MS;
+  const today = getJapanDate(now);
+  const endsAt = new Date(
+    Math.max(toInstant(today, end).getTime(), startMs + MIN_SHIFT_MINUTES * MINUTE_MS),
+  );
+  if (getJapanDate(endsAt) !== today) return null;
+  return { start: getJapanTime(new Date(startMs)), end: getJapanTime(endsAt) };
+}
+
+/** The pay for every seat on every date. Each shift is rounded down separately, as it is paid. */
+export function calculateTotalCost(
+  terms: WorkPeriod & { wage: number; headcount: number },
+  dateCount: number,
+): number {
+  return calculatePay(terms.wage, terms) * terms.headcount * dateCount;
 }
 
 interface PostingState extends Schedule {

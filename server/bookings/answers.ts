@@ -13,6 +13,7 @@ import { ApiError, createNotFoundError } from '../http/api-error.ts';
 import { queueNotifications } from '../notifications/queue.ts';
 import { getShift } from '../shifts/queries.ts';
 import { bookApplication } from './book.ts';
+import { deleteInvitations } from './invitations.ts';
 import { APPLICATION_COLUMNS, lockBooking, type BookingLocks } from './locks.ts';
 
 interface LockedAnswer {
@@ -115,8 +116,14 @@ export function declineApplication(
   return answerApplication(
     context,
     { actor, applicationId, action: 'decline' },
-    ({ trx, application: { workerId, postingId }, now }) =>
-      queueNotifications(trx, [{ userId: workerId, type: 'application_declined', postingId }], now),
+    async ({ trx, application: { workerId, postingId }, now }) => {
+      await deleteInvitations(trx, { postingId, workerId });
+      await queueNotifications(
+        trx,
+        [{ userId: workerId, type: 'application_declined', postingId }],
+        now,
+      );
+    },
   );
 }
 

@@ -1,13 +1,21 @@
 import type { Application, applyEndpoint } from '@inlay/core/api/applications';
 import type { ParsedInput } from '@inlay/core/api/endpoint';
-import { getApplicationExpiry, isRevivable } from '@inlay/core/rules/applications';
+import {
+  getApplicationExpiry,
+  getExpiryReminderTime,
+  isRevivable,
+} from '@inlay/core/rules/applications';
 import type { AppContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import { queueNotifications } from '../notifications/queue.ts';
-import { assertBookable } from './book.ts';
+import { assertBookable, bookApplication } from './book.ts';
+import { hasActiveInvitation } from './invitations.ts';
 import { APPLICATION_COLUMNS, lockBooking } from './locks.ts';
 
-/** Idempotent on (postingId, workerId). A withdrawn or expired application is revived. */
+/**
+ * Idempotent on (postingId, workerId). A withdrawn or expired application is revived. An invited
+ * worker is booked in the same transaction.
+ */
 export function applyForPosting(
   { db, clock }: AppContext,
   workerId: string,
@@ -33,9 +41,12 @@ export function applyForPosting(
       );
     }
 
+    const isInvited = await hasActiveInvitation(trx, { postingId, workerId });
+    const expiresAt = getApplicationExpiry(posting, now);
     const values = {
-      status: 'applied',
-      expiresAt: getApplicationExpiry(posting, now),
+      status: isInvited ? 'accepted' : 'applied',
+      expiresAt,
+      remindAt: getExpiryReminderTime(expiresAt, now),
       expiryCause: null,
       createdAt: now,
     } as const;
@@ -45,11 +56,13 @@ export function applyForPosting(
       .onConflict((conflict) => conflict.columns(['postingId', 'workerId']).doUpdateSet(values))
       .returning(APPLICATION_COLUMNS)
       .executeTakeFirstOrThrow();
-    await queueNotifications(
-      trx,
-      [{ userId: posting.ownerUserId, type: 'application_received', postingId }],
-      now,
-    );
+    const userId = posting.ownerUserId;
+    if (isInvited) {
+      const shiftId = await bookApplication(trx, locks, application, now);
+      await queueNotifications(trx, [{ userId, type: 'invitation_accepted', shiftId }], now);
+    } else {
+      await queueNotifications(trx, [{ userId, type: 'application_received', postingId }], now);
+    }
     return application;
   });
 }

@@ -5,6 +5,7 @@ import type { Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { assertClinicApproved } from '../profiles/clinics.ts';
 import { listBookedRanges } from './booked-ranges.ts';
+import { deleteInvitations } from './invitations.ts';
 import type { BookingLocks } from './locks.ts';
 import { expireApplications, withdrawApplications } from './outcomes.ts';
 import { countTakenSeats } from './seats.ts';
@@ -75,6 +76,8 @@ export async function bookApplication(
     .returning('id')
     .executeTakeFirstOrThrow();
   await withdrawOverlappingApplications(trx, locks);
+  // An invitation books once: after a cancellation, the clinic decides again.
+  await deleteInvitations(trx, { postingId: posting.id, workerId: application.workerId });
 
   if ((await countTakenSeats(trx, posting.id)) >= posting.headcount) {
     await trx

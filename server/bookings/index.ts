@@ -7,17 +7,32 @@ import {
   listWaitingApplicantsEndpoint,
   withdrawApplicationEndpoint,
 } from '@inlay/core/api/applications';
+import { inviteWorkersEndpoint, listInviteesEndpoint } from '@inlay/core/api/invitations';
+import { HOUR_MS } from '@inlay/core/rules/time';
 import type { Feature } from '../feature.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
 import { defineRoute } from '../http/route.ts';
 import { acceptApplication, declineApplication, withdrawApplication } from './answers.ts';
 import { applyForPosting } from './apply.ts';
+import { inviteWorkers, listInvitees } from './invite.ts';
 import { listAppliedPostings, listPostingApplicants, listWaitingApplicants } from './lists.ts';
-import { expireUnansweredApplications } from './sweeps.ts';
+import { expireUnansweredApplications, sendExpiryReminders } from './sweeps.ts';
+
+const APPLY_LIMIT: RateLimit = { name: 'apply', maxCount: 600, windowMs: HOUR_MS };
+const INVITE_LIMIT: RateLimit = { name: 'invite', maxCount: 300, windowMs: HOUR_MS };
 
 export const bookingsFeature: Feature = {
   routes: [
-    defineRoute(applyEndpoint, ({ context, session, body }) =>
-      applyForPosting(context, session.userId, body),
+    defineRoute(applyEndpoint, async ({ context, session, body }) => {
+      await consumeRateLimit(context, APPLY_LIMIT, session.userId);
+      return applyForPosting(context, session.userId, body);
+    }),
+    defineRoute(inviteWorkersEndpoint, async ({ context, session, params, body }) => {
+      await consumeRateLimit(context, INVITE_LIMIT, session.userId);
+      return inviteWorkers(context, session, params.id, body.workerIds);
+    }),
+    defineRoute(listInviteesEndpoint, ({ context, session, query }) =>
+      listInvitees(context, session.userId, query),
     ),
     defineRoute(acceptApplicationEndpoint, ({ context, session, params }) =>
       acceptApplication(context, session, params.id),
@@ -38,5 +53,5 @@ export const bookingsFeature: Feature = {
       listAppliedPostings(context, session.userId, query),
     ),
   ],
-  sweeps: [expireUnansweredApplications],
+  sweeps: [expireUnansweredApplications, sendExpiryReminders],
 };

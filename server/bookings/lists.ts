@@ -1,10 +1,12 @@
 import type { Applicant } from '@inlay/core/api/applications';
 import type { Page, PageQuery } from '@inlay/core/api/endpoint';
+import { idField } from '@inlay/core/api/fields';
 import type { PostingDetail } from '@inlay/core/api/postings';
 import { getApplicationStatusAt } from '@inlay/core/rules/applications';
+import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
 import type { Database } from '../db/connection.ts';
-import { selectPage } from '../http/pagination.ts';
+import { buildPage, decodeCursor, selectPage } from '../http/pagination.ts';
 import { POSTING_COLUMNS } from '../postings/columns.ts';
 import { listPostingDetails } from '../postings/details.ts';
 import { getOwnPosting } from '../postings/own-postings.ts';
@@ -15,8 +17,39 @@ import { APPLICATION_COLUMNS } from './locks.ts';
 function selectApplicants(db: Database) {
   return db
     .selectFrom('applications')
+    .innerJoin('postings', 'postings.id', 'applications.postingId')
     .select(APPLICATION_COLUMNS)
-    .select((eb) => selectWorkerSummary(eb.ref('applications.workerId')).as('worker'));
+    .select((eb) => {
+      const completedShifts = eb
+        .selectFrom('shifts')
+        .select(eb.fn.countAll<number>().as('rowCount'))
+        .whereRef('shifts.workerId', '=', 'applications.workerId')
+        .where('shifts.status', '=', 'completed');
+      const sharedShifts = completedShifts.whereRef('shifts.clinicId', '=', 'postings.clinicId');
+      const latestShiftId = eb
+        .selectFrom('shifts')
+        .select('shifts.id')
+        .whereRef('shifts.postingId', '=', 'postings.id')
+        .whereRef('shifts.applicationId', '=', 'applications.id')
+        .orderBy('shifts.cancelledAt', (order) => order.desc().nullsFirst())
+        .limit(1);
+      return [
+        selectWorkerSummary(eb.ref('applications.workerId')).as('worker'),
+        completedShifts.$asScalar().$notNull().as('completedShiftCount'),
+        sharedShifts.$asScalar().$notNull().as('sharedShiftCount'),
+        latestShiftId.as('shiftId'),
+      ];
+    });
+}
+
+/** Keeps the applicants of one posting together, in the order in which they applied. */
+const WAITING_SORT_KEY = sql`postings.starts_at, postings.id, applications.created_at, applications.id`;
+
+function buildAfterApplicationCondition(applicationId: string) {
+  return sql<boolean>`(${WAITING_SORT_KEY}) > (
+    select ${WAITING_SORT_KEY}
+    from applications join postings on postings.id = applications.posting_id
+    where applications.id = ${applicationId})`;
 }
 
 export async function listPostingApplicants(
@@ -43,10 +76,9 @@ export async function listPostingApplicants(
 export async function listWaitingApplicants(
   { db, clock }: AppContext,
   ownerUserId: string,
-  query: PageQuery,
+  { cursor, limit }: PageQuery,
 ) {
   const waitingApplicants = selectApplicants(db)
-    .innerJoin('postings', 'postings.id', 'applications.postingId')
     .where('postings.clinicId', '=', selectOwnClinicId(ownerUserId))
     .where('postings.endsAt', '>', clock.now().toISOString())
     .where('applications.status', '=', 'applied')
@@ -55,11 +87,15 @@ export async function listWaitingApplicants(
     .clearSelect()
     .select((eb) => eb.fn.countAll<number>().as('total'))
     .executeTakeFirstOrThrow();
-  const page = await selectPage(
-    waitingApplicants,
-    { timestampColumn: 'applications.expiresAt', idColumn: 'applications.id', direction: 'asc' },
-    query,
-  );
+  const remainingApplicants =
+    cursor === undefined
+      ? waitingApplicants
+      : waitingApplicants.where(buildAfterApplicationCondition(decodeCursor(idField, cursor)));
+  const rows = await remainingApplicants
+    .orderBy(WAITING_SORT_KEY)
+    .limit(limit + 1)
+    .execute();
+  const page = buildPage(rows, limit, (applicant) => applicant.id);
   const postings = await db
     .selectFrom('postings')
     .select(POSTING_COLUMNS)

@@ -14,7 +14,7 @@ export async function countTakenSeats(db: Database, postingId: string): Promise<
   return seatCount;
 }
 
-/** Call after one shift is cancelled. Tells the workers whose applications lost to a full posting. */
+/** Call after one shift is cancelled. Notifies the applicants and invitees who lost to a full posting. */
 export async function reopenFilledPosting(
   trx: Transaction,
   posting: LockedPosting,
@@ -22,16 +22,19 @@ export async function reopenFilledPosting(
 ): Promise<void> {
   if (posting.status !== 'filled' || hasStarted(posting, now)) return;
   await trx.updateTable('postings').set({ status: 'open' }).where('id', '=', posting.id).execute();
-  const applications = await trx
+  const recipients = await trx
     .selectFrom('applications')
     .select('workerId')
     .where('postingId', '=', posting.id)
     .where('status', '=', 'expired')
     .where('expiryCause', '=', 'filled')
+    .union(
+      trx.selectFrom('activeInvitations').select('workerId').where('postingId', '=', posting.id),
+    )
     .execute();
   await queueNotifications(
     trx,
-    applications.map(({ workerId }) => ({
+    recipients.map(({ workerId }) => ({
       userId: workerId,
       type: 'seat_reopened',
       postingId: posting.id,

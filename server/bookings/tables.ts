@@ -12,6 +12,10 @@ export interface BookingTables {
     status: ApplicationStatus;
     expiresAt: Timestamp;
     expiryCause: ExpiryCause | null;
+    remindAt: Timestamp | null;
     createdAt: Timestamp;
   };
+  invitations: { postingId: string; workerId: string; clinicId: string; createdAt: Timestamp };
+  /** A view. */
+  activeInvitations: { postingId: string; workerId: string };
 }

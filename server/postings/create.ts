@@ -2,12 +2,17 @@ import { createHash } from 'node:crypto';
 import type { ParsedInput } from '@inlay/core/api/endpoint';
 import type { createPostingsEndpoint, Posting } from '@inlay/core/api/postings';
 import { getPostingStatusAt } from '@inlay/core/rules/postings';
+import { DAY_MS } from '@inlay/core/rules/time';
+import { filterEligibleInvitees, insertInvitations } from '../bookings/invitations.ts';
 import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { assertClinicApproved, lockOwnClinic } from '../profiles/clinics.ts';
 import { POSTING_COLUMNS } from './columns.ts';
 import { assertValidSchedule } from './schedule.ts';
+
+/** How long a `requestId` is remembered. */
+const REQUEST_RETENTION_MS = 30 * DAY_MS;
 
 interface PostingRequest {
   clinicId: string;
@@ -47,10 +52,10 @@ export function createPostings(
   ownerUserId: string,
   body: ParsedInput<typeof createPostingsEndpoint>['body'],
 ): Promise<Posting[]> {
-  const { dates, requestId, start, end, ...terms } = body;
+  const { dates, requestId, start, end, inviteeIds = [], ...terms } = body;
   const uniqueDates = [...new Set(dates)].sort();
   const bodyHash = createHash('sha256')
-    .update(JSON.stringify([uniqueDates, start, end, terms]))
+    .update(JSON.stringify([uniqueDates, start, end, terms, [...inviteeIds].sort()]))
     .digest();
 
   return db.transaction().execute(async (trx) => {
@@ -79,11 +84,18 @@ export function createPostings(
       .values(uniqueDates.map((date) => ({ ...sharedValues, date })))
       .returning(POSTING_COLUMNS)
       .execute();
+    const eligibleIds = await filterEligibleInvitees(
+      trx,
+      { clinicId, role: terms.role },
+      inviteeIds,
+    );
+    await insertInvitations(trx, postings, eligibleIds, now);
     if (request) {
+      const expiresAt = new Date(now.getTime() + REQUEST_RETENTION_MS);
       const postingIds = postings.map((posting) => posting.id);
       await trx
         .insertInto('postingRequests')
-        .values({ ...request, postingIds })
+        .values({ ...request, postingIds, expiresAt })
         .execute();
     }
     return postings;

@@ -40,6 +40,15 @@ const selectDetailRows = definePreparedQuery(
         'applications.id as applicationId',
         'applications.status as applicationStatus',
         'applications.expiresAt',
+        eb
+          .exists(
+            eb
+              .selectFrom('activeInvitations')
+              .whereRef('activeInvitations.postingId', '=', 'postings.id')
+              .where('activeInvitations.workerId', '=', getParameter('viewerId')),
+          )
+          .$castTo<boolean>()
+          .as('hasInvitation'),
         jsonArrayFrom(
           eb
             .selectFrom('shifts')
@@ -66,6 +75,7 @@ function toPostingDetail(row: DetailRow, now: Date): PostingDetail {
     applicationId,
     applicationStatus,
     expiresAt,
+    hasInvitation,
     nearbyShifts,
     ...posting
   } = row;
@@ -77,9 +87,11 @@ function toPostingDetail(row: DetailRow, now: Date): PostingDetail {
   const workerLocation = toCoordinates({ lat, lng });
   const clinicLocation = toCoordinates(posting.clinic);
   const bookedRanges = nearbyShifts.map(toDatedTimeRange);
+  const status = getPostingStatusAt(posting, now);
   return {
     ...posting,
-    status: getPostingStatusAt(posting, now),
+    status,
+    isInvited: hasInvitation && status === 'open',
     distanceKm: workerLocation && clinicLocation && getDistanceKm(workerLocation, clinicLocation),
     applyBlock: worker && findApplyBlock({ posting, worker, bookedRanges }, application, now),
     application: application && {

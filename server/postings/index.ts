@@ -4,22 +4,32 @@ import {
   createPostingsEndpoint,
   getOwnPostingEndpoint,
   getPostingEndpoint,
+  listOtherDatesEndpoint,
   listOwnPostingsEndpoint,
   updatePostingEndpoint,
 } from '@inlay/core/api/postings';
+import { HOUR_MS } from '@inlay/core/rules/time';
 import type { Feature } from '../feature.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
 import { defineRoute } from '../http/route.ts';
 import { createPostings } from './create.ts';
 import { getPostingDetail } from './details.ts';
 import { cancelPosting, closePosting, updatePosting } from './manage.ts';
+import { listOtherDates } from './other-dates.ts';
 import { getOwnPosting, listOwnPostings } from './own-postings.ts';
-import { closeStartedPostings } from './sweeps.ts';
+import { closeStartedPostings, deleteExpiredPostingRequests } from './sweeps.ts';
+
+const CREATE_LIMIT: RateLimit = { name: 'create_postings', maxCount: 600, windowMs: HOUR_MS };
 
 export const postingsFeature: Feature = {
   routes: [
-    defineRoute(createPostingsEndpoint, async ({ context, session, body }) => ({
-      items: await createPostings(context, session.userId, body),
-    })),
+    defineRoute(createPostingsEndpoint, async ({ context, session, body }) => {
+      await consumeRateLimit(context, CREATE_LIMIT, session.userId);
+      return { items: await createPostings(context, session.userId, body) };
+    }),
+    defineRoute(listOtherDatesEndpoint, ({ context, session, params, query }) =>
+      listOtherDates(context, session.userId, params.id, query),
+    ),
     defineRoute(getPostingEndpoint, ({ context, session, params }) =>
       getPostingDetail(context, session, params.id),
     ),
@@ -39,5 +49,5 @@ export const postingsFeature: Feature = {
       getOwnPosting(context.db, session.userId, params.id, context.clock.now()),
     ),
   ],
-  sweeps: [closeStartedPostings],
+  sweeps: [closeStartedPostings, deleteExpiredPostingRequests],
 };

@@ -1,6 +1,7 @@
 import type { ParsedInput } from '@inlay/core/api/endpoint';
 import type { OwnPosting, updatePostingEndpoint } from '@inlay/core/api/postings';
 import { listPostingActions, type PostingAction } from '@inlay/core/rules/postings';
+import { deleteInvitations } from '../bookings/invitations.ts';
 import { lockPosting, lockPostingApplications } from '../bookings/locks.ts';
 import { expireApplications } from '../bookings/outcomes.ts';
 import type { AppContext } from '../context.ts';
@@ -52,6 +53,7 @@ export async function endPosting(
 ): Promise<void> {
   const applications = await lockPostingApplications(trx, postingId);
   await trx.updateTable('postings').set({ status }).where('id', '=', postingId).execute();
+  await deleteInvitations(trx, { postingId });
   await expireApplications(
     trx,
     applications.filter((application) => application.status === 'applied'),
@@ -69,6 +71,7 @@ export function updatePosting(
     assertActionAllowed(posting, 'edit', now);
     if (body.date !== posting.date || body.start !== posting.start)
       assertValidSchedule(body, 'date', now);
+    if (body.role !== posting.role) await deleteInvitations(trx, { postingId: posting.id });
     const { start, end, ...terms } = body;
     await trx
       .updateTable('postings')

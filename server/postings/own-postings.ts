@@ -27,7 +27,12 @@ function selectOwnPostings(db: Database, ownerUserId: string, now: Date) {
         .select(rowCount)
         .whereRef('shifts.postingId', '=', 'postings.id')
         .where('shifts.status', 'in', ACTIVE_SHIFT_STATUSES);
+      const invitations = eb
+        .selectFrom('activeInvitations')
+        .select(rowCount)
+        .whereRef('activeInvitations.postingId', '=', 'postings.id');
       return [
+        invitations.$asScalar().$notNull().as('invitedCount'),
         applications.$asScalar().$notNull().as('applicationCount'),
         waitingApplications.$asScalar().$notNull().as('waitingCount'),
         activeShifts.$asScalar().$notNull().as('bookedCount'),

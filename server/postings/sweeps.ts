@@ -1,6 +1,13 @@
 import type { AppContext } from '../context.ts';
 import { processInBatches } from '../db/batches.ts';
 
+export async function deleteExpiredPostingRequests({ db, clock }: AppContext): Promise<void> {
+  await db
+    .deleteFrom('postingRequests')
+    .where('expiresAt', '<=', clock.now().toISOString())
+    .execute();
+}
+
 export function closeStartedPostings({ db, clock }: AppContext): Promise<void> {
   return processInBatches(async (batchSize) => {
     const startedPostingIds = db

@@ -23,5 +23,11 @@ export interface PostingTables {
     lng: number | null;
     createdAt: Timestamp;
   };
-  postingRequests: { clinicId: string; requestId: string; bodyHash: Buffer; postingIds: string[] };
+  postingRequests: {
+    clinicId: string;
+    requestId: string;
+    bodyHash: Buffer;
+    postingIds: string[];
+    expiresAt: Timestamp;
+  };
 }

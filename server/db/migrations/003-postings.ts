@@ -34,8 +34,10 @@ create table posting_requests (
   request_id text not null,
   body_hash bytea not null,
   posting_ids uuid[] not null,
+  expires_at timestamptz not null,
   primary key (clinic_id, request_id)
 );
+create index on posting_requests (expires_at);
 
 create function copy_clinic_location() returns trigger language plpgsql as $$
 begin
