@@ -43,6 +43,8 @@ const statementLineSchema = z.object({
   actualBreakMinutes: z.number().nullable(),
   workedMinutes: z.number(),
   wage: z.number(),
+  pay: z.number().nullable(),
+  /** Equals `pay`, unless a worker was paid more before the shift's record changed. */
   amount: z.number(),
   payoutStatus: z.enum(PAYOUT_STATUSES),
 });

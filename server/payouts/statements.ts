@@ -42,6 +42,7 @@ export function selectStatementLines(db: Database, role: UserRole, month: string
       'shifts.actualStart',
       'shifts.actualEnd',
       'shifts.actualBreakMinutes',
+      'shifts.pay',
       'shifts.payoutStatus',
       WORKED_MINUTES.as('workedMinutes'),
       AMOUNT_BY_ROLE[role].as('amount'),
