@@ -13,7 +13,11 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Replaces the server's default body limit. */
+  maxBodyBytes?: number;
   response: z.ZodType;
+  /** Set when the response is bytes of this type instead of JSON. */
+  responseMediaType?: string;
 }
 
 export function defineEndpoint<const E extends Endpoint>(endpoint: E): E {

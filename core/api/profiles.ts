@@ -43,6 +43,8 @@ export const workerProfileSchema = workerSummarySchema.extend({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   favouriteCount: z.number(),
+  /** The server path of the licence or identity document, which only its owner can read. */
+  licenceImagePath: z.string().nullable(),
   ...verificationShape,
 });
 export type WorkerProfile = z.output<typeof workerProfileSchema>;
@@ -129,6 +131,15 @@ export const saveAreaEndpoint = defineEndpoint({
   summary: 'Update only the search area of the worker profile.',
   access: 'worker',
   body: z.object(areaShape).refine(isNullOrInJapan, LOCATION_ISSUE),
+  response: workerProfileSchema,
+});
+
+export const saveDesiredWageEndpoint = defineEndpoint({
+  method: 'PUT',
+  path: '/me/desired-wage',
+  summary: 'Update only the desired wage of the worker profile.',
+  access: 'worker',
+  body: z.object({ desiredWage: wageField }),
   response: workerProfileSchema,
 });
 

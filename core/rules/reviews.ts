@@ -3,7 +3,8 @@ import { DAY_MS, toInstant } from './time.ts';
 
 export const REVIEW_WINDOW_DAYS = 14;
 export const MAX_REVIEW_LENGTH = 500;
-export const STAR_RANGE = { min: 1, max: 5 };
+export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
+export const STAR_RANGE = { min: 1, max: STAR_VALUES.length };
 
 interface ScheduledEnd {
   date: string;

@@ -29,16 +29,23 @@ export function defineRoute<E extends Endpoint>(
       const { params, query, body, session } = request;
       // Fastify has already checked the request against the endpoint's schemas and access.
       const input = { params, query, body, session, context, request, reply } as HandlerInput<E>;
-      return (await handler(input)) ?? {};
+      const result = await handler(input);
+      if (endpoint.responseMediaType) reply.type(endpoint.responseMediaType);
+      return result ?? {};
     },
   };
 }
 
+function buildResponseSchema({ response, responseMediaType }: Endpoint) {
+  return responseMediaType ? { content: { [responseMediaType]: { schema: response } } } : response;
+}
+
 export function registerRoute(app: FastifyInstance, context: AppContext, route: Route): void {
-  const { method, path, summary, access, params, query, body, response } = route.endpoint;
+  const { method, path, summary, access, params, query, body, maxBodyBytes } = route.endpoint;
   app.route({
     method,
     url: path,
+    bodyLimit: maxBodyBytes,
     config: { access },
     schema: {
       summary,
@@ -46,7 +53,7 @@ export function registerRoute(app: FastifyInstance, context: AppContext, route: 
       ...(params && { params }),
       ...(query && { querystring: query }),
       ...(body && { body }),
-      response: { 200: response },
+      response: { 200: buildResponseSchema(route.endpoint) },
     },
     handler: (request, reply) => route.handle(context, request, reply),
   });

@@ -1,13 +1,13 @@
 import type { ParsedInput } from '@inlay/core/api/endpoint';
 import type { Clinic, saveClinicEndpoint } from '@inlay/core/api/profiles';
+import { hasVerifiedDetailChanged } from '@inlay/core/rules/verification';
 import { expressionBuilder, type NotNull } from 'kysely';
+import { lockActiveUser } from '../accounts/users.ts';
 import type { AppContext } from '../context.ts';
 import type { Database, Transaction } from '../db/connection.ts';
 import type { Tables } from '../db/tables.ts';
 import { ApiError } from '../http/api-error.ts';
 import { CLINIC_SUMMARY_COLUMNS } from './summaries.ts';
-
-const VERIFIED_FIELDS = ['name', 'prefecture', 'addressText', 'lat', 'lng'] as const;
 
 function selectOwnClinic(db: Database, ownerUserId: string) {
   return db
@@ -60,6 +60,7 @@ export function saveClinic(
   body: ParsedInput<typeof saveClinicEndpoint>['body'],
 ) {
   return db.transaction().execute(async (trx) => {
+    await lockActiveUser(trx, ownerUserId);
     const details = { ...body, verificationRequestedAt: clock.now() };
     await trx
       .insertInto('clinics')
@@ -67,7 +68,7 @@ export function saveClinic(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     const clinic = await lockOwnClinic(trx, ownerUserId);
-    if (VERIFIED_FIELDS.every((field) => clinic[field] === body[field])) return clinic;
+    if (!hasVerifiedDetailChanged(clinic, body)) return clinic;
     await trx
       .updateTable('clinics')
       .set({ ...details, verified: 'pending', rejectionReason: null })

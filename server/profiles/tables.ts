@@ -1,4 +1,5 @@
 import type { Qualification, VerificationState } from '@inlay/core/rules/enums';
+import type { ImageKind } from '@inlay/core/rules/images';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../db/columns.ts';
 
@@ -41,7 +42,8 @@ export interface ProfileTables {
   images: {
     id: Generated<string>;
     ownerUserId: string;
-    kind: 'worker_photo' | 'clinic_photo' | 'licence';
+    kind: ImageKind;
+    sequenceNumber: GeneratedAlways<number>;
     content: Buffer;
     createdAt: Timestamp;
   };

@@ -1,15 +1,16 @@
 import type { ParsedInput } from '@inlay/core/api/endpoint';
-import type {
-  saveAreaEndpoint,
-  saveProfileEndpoint,
-  WorkerProfile,
-} from '@inlay/core/api/profiles';
-import type { NotNull } from 'kysely';
+import type { saveProfileEndpoint, WorkerProfile } from '@inlay/core/api/profiles';
+import { sql, type NotNull, type Updateable } from 'kysely';
+import { lockActiveUser } from '../accounts/users.ts';
 import { lockWorker, lockWaitingApplications } from '../bookings/locks.ts';
 import { withdrawApplications } from '../bookings/outcomes.ts';
 import type { Database, Transaction } from '../db/connection.ts';
+import type { Tables } from '../db/tables.ts';
 import { ApiError, createFieldError } from '../http/api-error.ts';
+import { deleteImages } from '../images/storage.ts';
 import { WORKER_SUMMARY_COLUMNS } from './summaries.ts';
+
+type ProfileChanges = Updateable<Tables['workerProfiles']>;
 
 export function findWorkerProfile(
   db: Database,
@@ -20,23 +21,42 @@ export function findWorkerProfile(
     .select(WORKER_SUMMARY_COLUMNS)
     .select(['homePrefecture', 'selectedPrefecture', 'radiusKm', 'lat', 'lng'])
     .select(['favouriteCount', 'verified', 'rejectionReason'])
+    .select(sql<string | null>`'/images/' || licence_image_id`.as('licenceImagePath'))
     .where('userId', '=', userId)
     .where('displayName', 'is not', null)
     .$narrowType<{ displayName: NotNull }>()
     .executeTakeFirst();
 }
 
+export function createMissingProfileError(userId: string): ApiError {
+  return new ApiError(
+    'profile_required',
+    `User ${userId} has no profile; call PUT /me/profile first`,
+  );
+}
+
 export async function getWorkerProfile(db: Database, userId: string): Promise<WorkerProfile> {
   const profile = await findWorkerProfile(db, userId);
-  if (!profile)
-    throw new ApiError(
-      'profile_required',
-      `User ${userId} has no profile; call PUT /me/profile first`,
-    );
+  if (!profile) throw createMissingProfileError(userId);
   return profile;
 }
 
-/** The new qualification needs its own check, and applications for the old role can no longer succeed. */
+/** Throws for a former user, so that a request racing with deletion cannot restore personal data. */
+export async function lockWorkerProfile(trx: Transaction, userId: string): Promise<WorkerProfile> {
+  await lockWorker(trx, userId);
+  return getWorkerProfile(trx, userId);
+}
+
+export async function updateWorkerProfile(
+  trx: Transaction,
+  userId: string,
+  changes: ProfileChanges,
+): Promise<WorkerProfile> {
+  await trx.updateTable('workerProfiles').set(changes).where('userId', '=', userId).execute();
+  return getWorkerProfile(trx, userId);
+}
+
+/** The new qualification needs its own document, and applications for the old role can no longer succeed. */
 async function prepareQualificationChange(trx: Transaction, workerId: string): Promise<void> {
   const bookedShift = await trx
     .selectFrom('shifts')
@@ -53,11 +73,14 @@ async function prepareQualificationChange(trx: Transaction, workerId: string): P
     );
   }
   await withdrawApplications(trx, await lockWaitingApplications(trx, { workerId }));
-  await trx
-    .updateTable('workerProfiles')
-    .set({ verified: 'pending', rejectionReason: null })
-    .where('userId', '=', workerId)
-    .execute();
+  await updateWorkerProfile(trx, workerId, {
+    verified: 'pending',
+    rejectionReason: null,
+    licenceNumber: null,
+    licenceImageId: null,
+    verificationRequestedAt: null,
+  });
+  await deleteImages(trx, workerId, 'licence');
 }
 
 export function saveWorkerProfile(
@@ -66,26 +89,26 @@ export function saveWorkerProfile(
   body: ParsedInput<typeof saveProfileEndpoint>['body'],
 ) {
   return db.transaction().execute(async (trx) => {
+    await lockActiveUser(trx, userId);
     await trx
       .insertInto('workerProfiles')
       .values({ ...body, userId })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    const worker = await lockWorker(trx, userId);
-    if (worker.qualification !== body.qualification) await prepareQualificationChange(trx, userId);
-    await trx.updateTable('workerProfiles').set(body).where('userId', '=', userId).execute();
-    return getWorkerProfile(trx, userId);
+    const profile = await lockWorkerProfile(trx, userId);
+    if (profile.qualification !== body.qualification) await prepareQualificationChange(trx, userId);
+    return updateWorkerProfile(trx, userId, body);
   });
 }
 
-export function saveWorkerArea(
+/** Saves settings that have no effect on verification. */
+export function saveWorkerPreferences(
   db: Database,
   userId: string,
-  body: ParsedInput<typeof saveAreaEndpoint>['body'],
+  changes: Pick<ProfileChanges, 'desiredWage' | 'radiusKm' | 'lat' | 'lng' | 'selectedPrefecture'>,
 ) {
   return db.transaction().execute(async (trx) => {
-    await lockWorker(trx, userId);
-    await trx.updateTable('workerProfiles').set(body).where('userId', '=', userId).execute();
-    return getWorkerProfile(trx, userId);
+    await lockWorkerProfile(trx, userId);
+    return updateWorkerProfile(trx, userId, changes);
   });
 }

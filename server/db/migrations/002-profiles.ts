@@ -49,9 +49,13 @@ create table images (
   kind text not null check (kind in ('worker_photo', 'clinic_photo', 'licence')),
   -- Always a JPEG without metadata.
   content bytea not null,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  -- The order of a clinic's photos.
+  sequence_number bigint generated always as identity
 );
 create index on images (owner_user_id);
+-- JPEG is already compressed.
+alter table images alter column content set storage external;
 
 create table profile_views (
   worker_id uuid not null references worker_profiles,
