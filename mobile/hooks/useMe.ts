@@ -1,7 +1,16 @@
-import type { Me, WorkerProfile } from '@inlay/core/api/profiles';
+import type { Clinic, Me, WorkerProfile } from '@inlay/core/api/profiles';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { BOOKING_QUERY_ROOTS, queryRoots } from '@/constants/queryKeys';
-import { fetchMe, saveArea, saveClinic, saveProfile } from '@/services/profiles.service';
+import {
+  fetchMe,
+  fetchVerification,
+  resubmitClinic,
+  saveArea,
+  saveClinic,
+  saveDesiredWage,
+  saveProfile,
+  submitVerification,
+} from '@/services/profiles.service';
 import { getOfflineOptions } from '@/utils/queryClient';
 
 const meQueryOptions = queryOptions({
@@ -27,6 +36,12 @@ export function useWorkerProfile(): WorkerProfile {
   return profile;
 }
 
+export function useOwnClinic(): Clinic {
+  const { clinic } = useMe();
+  if (!clinic) throw new Error('useOwnClinic was called for an account with clinic=null');
+  return clinic;
+}
+
 function useSaveMePart<Part extends 'profile' | 'clinic', Body>(
   part: Part,
   save: (body: Body) => Promise<Me[Part]>,
@@ -50,4 +65,25 @@ export function useSaveArea() {
 
 export function useSaveClinic() {
   return useSaveMePart('clinic', saveClinic);
+}
+
+export function useSaveDesiredWage() {
+  return useMutation({ mutationFn: saveDesiredWage, meta: { invalidates: ['me'] } });
+}
+
+/** Not cached after its screen closes, so the form always starts from what the server holds. */
+export function useVerification() {
+  return useQuery({
+    queryKey: [queryRoots.me, 'verification'],
+    queryFn: fetchVerification,
+    gcTime: 0,
+  });
+}
+
+export function useSubmitVerification() {
+  return useSaveMePart('profile', submitVerification);
+}
+
+export function useResubmitClinic() {
+  return useMutation({ mutationFn: resubmitClinic, meta: { invalidates: ['me'] } });
 }

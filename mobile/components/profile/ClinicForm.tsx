@@ -1,9 +1,12 @@
 import { coordinatesField } from '@inlay/core/api/fields';
 import { clinicDetailsShape } from '@inlay/core/api/profiles';
 import type { Coordinates } from '@inlay/core/rules/geo';
+import { hasVerifiedDetailChanged } from '@inlay/core/rules/verification';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { CurrentLocationButton } from '@/components/area/CurrentLocationButton';
+import { confirmReverification } from '@/components/profile/confirmReverification';
+import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMe, useSaveClinic } from '@/hooks/useMe';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
@@ -13,7 +16,12 @@ function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat}, ${lng}`;
 }
 
-export function ClinicForm({ submitLabel }: { submitLabel: string }) {
+interface ClinicFormProps {
+  submitLabel: string;
+  onSaved?(): void;
+}
+
+export function ClinicForm({ submitLabel, onSaved }: ClinicFormProps) {
   const { t } = useTranslation();
   const { clinic } = useMe();
   const saveClinic = useSaveClinic();
@@ -25,9 +33,16 @@ export function ClinicForm({ submitLabel }: { submitLabel: string }) {
       coordinates: clinic ? formatCoordinates(clinic) : '',
     },
     schema: clinicFormSchema,
-    onSubmit: ({ coordinates, ...details }) =>
-      saveClinic.mutateAsync({ ...details, ...coordinates }),
+    async onSubmit({ coordinates, ...details }) {
+      const body = { ...details, ...coordinates };
+      const losesApproval =
+        clinic?.verified === 'approved' && hasVerifiedDetailChanged(clinic, body);
+      if (losesApproval && !(await confirmReverification('clinic'))) return;
+      await saveClinic.mutateAsync(body);
+      onSaved?.();
+    },
   });
+  useFormDiscardGuard(form);
 
   return (
     <>

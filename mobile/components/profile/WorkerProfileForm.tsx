@@ -1,14 +1,22 @@
 import { saveProfileEndpoint } from '@inlay/core/api/profiles';
 import { QUALIFICATIONS } from '@inlay/core/rules/enums';
+import { getVerificationStage } from '@inlay/core/rules/verification';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { WorkerLocationField } from '@/components/area/WorkerLocationField';
+import { confirmReverification } from '@/components/profile/confirmReverification';
+import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMe, useSaveProfile } from '@/hooks/useMe';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 const DEFAULT_RADIUS_KM = 10;
 
-export function WorkerProfileForm({ submitLabel }: { submitLabel: string }) {
+interface WorkerProfileFormProps {
+  submitLabel: string;
+  onSaved?(): void;
+}
+
+export function WorkerProfileForm({ submitLabel, onSaved }: WorkerProfileFormProps) {
   const { t } = useTranslation();
   const { profile } = useMe();
   const saveProfile = useSaveProfile();
@@ -23,8 +31,17 @@ export function WorkerProfileForm({ submitLabel }: { submitLabel: string }) {
       lng: profile?.lng ?? null,
     },
     schema: saveProfileEndpoint.body,
-    onSubmit: (body) => saveProfile.mutateAsync(body),
+    async onSubmit(body) {
+      const resetsVerification =
+        profile !== null &&
+        profile.qualification !== body.qualification &&
+        getVerificationStage(profile) !== 'not_sent';
+      if (resetsVerification && !(await confirmReverification('qualification'))) return;
+      await saveProfile.mutateAsync(body);
+      onSaved?.();
+    },
   });
+  useFormDiscardGuard(form);
   const hasLocation = useStore(form.store, (state) => state.values.lat !== null);
   const homePrefecture = useStore(form.store, (state) => state.values.homePrefecture);
 

@@ -1,0 +1,58 @@
+import { reviewContentSchema } from '@inlay/core/api/reviews';
+import { MAX_REVIEW_LENGTH } from '@inlay/core/rules/reviews';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/types';
+import { AppText } from '@/components/AppText';
+import { StarField } from '@/components/reviews/StarField';
+import { ScrollContent } from '@/components/ScrollContent';
+import { StackScreen } from '@/components/StackScreen';
+import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useMe } from '@/hooks/useMe';
+import { useCreateReview } from '@/hooks/useReviews';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { showToast } from '@/store/toast';
+import { formatName } from '@/utils/format';
+
+export function WriteReviewScreen({ navigation, route }: ScreenProps<'WriteReview'>) {
+  const { shiftId, targetName } = route.params;
+  const { t } = useTranslation();
+  const { role } = useMe().user;
+  const createReview = useCreateReview();
+  const form = useSchemaForm({
+    defaultValues: { stars: null as number | null, text: '' },
+    schema: reviewContentSchema,
+    async onSubmit(content) {
+      await createReview.mutateAsync({ ...content, shiftId });
+      showToast({ message: t('reviews.posted') });
+      navigation.goBack();
+    },
+  });
+  useFormDiscardGuard(form);
+
+  return (
+    <StackScreen title={t('reviews.write')}>
+      <ScrollContent>
+        <AppText role="heading" variant="title">
+          {t(`reviews.question.${role}`, { name: formatName(targetName) })}
+        </AppText>
+        <form.AppField name="stars">
+          {() => <StarField label={t('profile.rating')} />}
+        </form.AppField>
+        <form.AppField name="text">
+          {(field) => (
+            <field.Text
+              multiline
+              label={t('reviews.text')}
+              placeholder={t(`reviews.placeholder.${role}`)}
+              hint={t(`reviews.audience.${role}`)}
+              characterLimit={MAX_REVIEW_LENGTH}
+            />
+          )}
+        </form.AppField>
+        <form.AppForm>
+          <form.SubmitButton label={t('reviews.post')} />
+        </form.AppForm>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

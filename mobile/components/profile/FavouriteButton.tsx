@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { useSetFavourite } from '@/hooks/useWorkers';
+
+interface FavouriteButtonProps {
+  workerId: string;
+  isFavourite: boolean;
+}
+
+export function FavouriteButton({ workerId, isFavourite }: FavouriteButtonProps) {
+  const { t } = useTranslation();
+  const setFavourite = useSetFavourite(workerId);
+  return (
+    <Button
+      isCompact
+      needsConnection
+      variant="secondary"
+      icon={isFavourite ? 'x' : 'heart'}
+      label={isFavourite ? t('profile.favourites.remove') : t('profile.favourites.add')}
+      isLoading={setFavourite.isPending}
+      onPress={() => setFavourite.mutate(!isFavourite)}
+    />
+  );
+}
