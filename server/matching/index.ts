@@ -5,11 +5,17 @@ import {
   getScheduleEndpoint,
   updateAvailabilityEndpoint,
 } from '@inlay/core/api/calendar';
-import { searchPostingsEndpoint } from '@inlay/core/api/search';
+import {
+  listClinicPinsEndpoint,
+  searchClinicPostingsEndpoint,
+  searchPostingsEndpoint,
+} from '@inlay/core/api/search';
 import type { Feature } from '../feature.ts';
 import { defineRoute } from '../http/route.ts';
 import { listAvailableDays, updateAvailability } from './availability.ts';
 import { getCalendarMonth } from './calendar.ts';
+import { listClinicPins } from './clinic-pins.ts';
+import { searchClinicPostings } from './clinic-postings.ts';
 import { listScheduleEntries } from './schedule.ts';
 import { searchPostings } from './search.ts';
 import { listDaySuggestions } from './suggestions.ts';
@@ -33,6 +39,12 @@ export const matchingFeature: Feature = {
     })),
     defineRoute(searchPostingsEndpoint, ({ context, session, query }) =>
       searchPostings(context, session.userId, query),
+    ),
+    defineRoute(listClinicPinsEndpoint, ({ context, session, query }) =>
+      listClinicPins(context, session.userId, query),
+    ),
+    defineRoute(searchClinicPostingsEndpoint, ({ context, session, params, query }) =>
+      searchClinicPostings(context, session.userId, params.id, query),
     ),
   ],
 };

@@ -1,0 +1,69 @@
+import type { PostingSort } from '@inlay/core/api/search';
+import { getSearchArea } from '@inlay/core/rules/matching';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AreaButton } from '@/components/area/AreaButton';
+import { Row } from '@/components/Layout';
+import { HomePrefectureNotice } from '@/components/search/HomePrefectureNotice';
+import { SearchFilterBar } from '@/components/search/SearchFilterBar';
+import { SearchList } from '@/components/search/SearchList';
+import { SearchMap } from '@/components/search/SearchMap';
+import { Segments } from '@/components/Segments';
+import { TabScreen } from '@/components/TabScreen';
+import { useWorkerProfile } from '@/hooks/useMe';
+import { useSearchFilters } from '@/hooks/useSearchFilters';
+import { useSearchLocation } from '@/hooks/useSearchLocation';
+
+const VIEWS = ['list', 'map'] as const;
+
+export function SearchScreen() {
+  const { t } = useTranslation();
+  const profile = useWorkerProfile();
+  const location = useSearchLocation();
+  const filterState = useSearchFilters();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const [sort, setSort] = useState<PostingSort>('start');
+
+  // The prefecture filter replaces the profile's area.
+  const { prefecture } = filterState.filters;
+  const usesProfileArea = prefecture === undefined;
+  // A new area remounts the map, which then opens on that area. Other filters keep its position.
+  const areaKey = JSON.stringify(prefecture ?? getSearchArea(profile));
+
+  const controls = (
+    <>
+      <Row>
+        <View style={styles.viewSwitch}>
+          <Segments
+            options={VIEWS.map((value) => ({ value, label: t(`search.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </View>
+        {usesProfileArea && <AreaButton />}
+      </Row>
+      <SearchFilterBar filterState={filterState} />
+      {usesProfileArea && <HomePrefectureNotice location={location} />}
+    </>
+  );
+
+  return (
+    <TabScreen>
+      {view === 'list' ? (
+        <SearchList
+          controls={controls}
+          filterState={filterState}
+          sort={sort}
+          onChangeSort={setSort}
+        />
+      ) : (
+        <SearchMap key={areaKey} controls={controls} filterState={filterState} />
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewSwitch: { flexGrow: 1, minWidth: 124 },
+});
