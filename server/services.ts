@@ -1,3 +1,4 @@
+import type { PushData } from '@inlay/core/api/notifications';
 import type { DevicePlatform } from '@inlay/core/rules/enums';
 
 export interface Clock {
@@ -20,7 +21,9 @@ export interface PushMessage {
   platform: DevicePlatform;
   title: string;
   body: string;
-  data: Record<string, unknown>;
+  data: PushData;
+  /** The same on every attempt. As the `apns-collapse-id` header, it makes a repeat show once. */
+  collapseId: string;
   /** The complete APNs payload (iOS) or FCM v1 message (Android), ready to send. */
   payload: Record<string, unknown>;
 }
@@ -28,7 +31,10 @@ export interface PushMessage {
 export type PushResult = 'sent' | 'dead_token' | 'retry';
 
 export interface PushSender {
-  /** Resolves with one result for each message, in order. A rejection retries the whole batch. */
+  /**
+   * Resolves with one result for each message, in order. A rejection, or no result within 15 s,
+   * retries the whole batch. A batch holds the messages of at most 500 notifications.
+   */
   send(messages: PushMessage[]): Promise<PushResult[]>;
 }
 

@@ -1,1 +1,4 @@
-export const MESSAGE_ERROR_STATUSES = {} as const;
+export const MESSAGE_ERROR_STATUSES = {
+  thread_closed: 409,
+  message_id_reused: 409,
+} as const;

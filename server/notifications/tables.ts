@@ -1,6 +1,6 @@
 import type { DevicePlatform } from '@inlay/core/rules/enums';
-import type { NotificationType } from '@inlay/core/rules/notification-types';
-import type { GeneratedAlways } from 'kysely';
+import type { NotificationType, OptionalCategory } from '@inlay/core/rules/notification-types';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../db/columns.ts';
 
 export interface NotificationTables {
@@ -12,8 +12,26 @@ export interface NotificationTables {
     shiftId: string | null;
     offerId: string | null;
     amount: number | null;
+    postingCount: number | null;
     createdAt: Timestamp;
     readAt: Timestamp | null;
   };
-  deviceTokens: { token: string; userId: string; sessionId: string; platform: DevicePlatform };
+  mutedCategories: { userId: string; category: OptionalCategory };
+  deviceTokens: {
+    token: string;
+    userId: string;
+    sessionId: string;
+    platform: DevicePlatform;
+    registrationSequence: Generated<number>;
+  };
+  postingAnnouncements: {
+    postingId: string;
+    sequence: number | null;
+    isUrgent: Generated<boolean>;
+  };
+  postingNoticeStates: {
+    workerId: string;
+    lastNotifiedAt: Timestamp | null;
+    heldFromSequence: number | null;
+  };
 }
