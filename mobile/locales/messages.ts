@@ -1,3 +1,60 @@
 import { defineMessages } from '@/locales/defineMessages';
 
-export const messages = defineMessages({ en: {}, ja: {} });
+export const messages = defineMessages({
+  en: {
+    noThreads: 'No conversations yet',
+    noThreadsHint: {
+      worker: 'Once a shift is booked, you can message the clinic here.',
+      clinic: 'Once you accept an applicant, you can message them here.',
+    },
+    noThreadsAction: { worker: 'Find a shift', clinic: 'See your postings' },
+    noMessages: 'No messages yet',
+    firstMessageHint: {
+      worker: 'Say hello, or ask what to bring and where to go.',
+      clinic: 'Say hello, and tell them what to bring and where to go.',
+    },
+    unreadCount: '{{count}} unread',
+    viewShift: 'View the shift on {{schedule}}',
+    yesterday: 'Yesterday',
+    you: 'You',
+    inputLabel: 'Message',
+    placeholder: 'Write a message',
+    send: 'Send',
+    sending: 'Sending',
+    read: 'Read',
+    notSent: 'Not sent',
+    resend: 'Send again',
+    delete: 'Delete',
+    discardTitle: 'Discard this message?',
+    discardMessage: 'What you wrote will be lost.',
+    offlineHint: 'You can send when you are back online.',
+  },
+  ja: {
+    noThreads: 'やり取りはまだありません',
+    noThreadsHint: {
+      worker: '勤務が確定すると、ここで医院と連絡を取れます。',
+      clinic: '応募者を採用すると、ここで連絡を取れます。',
+    },
+    noThreadsAction: { worker: '募集をさがす', clinic: '募集を見る' },
+    noMessages: 'メッセージはまだありません',
+    firstMessageHint: {
+      worker: 'あいさつや、持ち物・入口の確認にお使いください。',
+      clinic: 'あいさつや、持ち物・入口の案内にお使いください。',
+    },
+    unreadCount: '未読{{count}}件',
+    viewShift: '{{schedule}}の勤務の詳細を見る',
+    yesterday: '昨日',
+    you: '自分',
+    inputLabel: 'メッセージ本文',
+    placeholder: 'メッセージを入力',
+    send: '送信',
+    sending: '送信中',
+    read: '既読',
+    notSent: '未送信',
+    resend: '再送信',
+    delete: '削除',
+    discardTitle: 'このメッセージを破棄しますか？',
+    discardMessage: '入力した内容は元に戻せません。',
+    offlineHint: 'オンラインに戻ると送信できます。',
+  },
+});

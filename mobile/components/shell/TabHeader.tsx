@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useMe } from '@/hooks/useMe';
+import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import { formatPrefecture } from '@/utils/format';
 
 export function TabHeader() {
@@ -15,6 +16,7 @@ export function TabHeader() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { profile, clinic } = useMe();
+  const unreadCount = useUnreadNotificationCount();
   const name = profile?.displayName ?? clinic?.name ?? null;
 
   return (
@@ -29,6 +31,17 @@ export function TabHeader() {
           {clinic && formatPrefecture(clinic.prefecture)}
         </AppText>
       </Column>
+      <IconButton
+        isFilled
+        icon="bell"
+        hasDot={unreadCount > 0}
+        label={
+          unreadCount > 0
+            ? t('notifications.titleWithUnread', { count: unreadCount })
+            : t('notifications.title')
+        }
+        onPress={() => navigation.navigate('Notifications')}
+      />
       <IconButton
         isFilled
         icon="settings"
