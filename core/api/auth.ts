@@ -25,6 +25,7 @@ export const phoneField = createParsedField(
   { code: 'invalid_phone' },
   'must be a Japanese mobile number',
 );
+export const phoneSchema = z.object({ phone: phoneField });
 export const codeField = createParsedField(
   parseCode,
   { code: 'invalid_code' },

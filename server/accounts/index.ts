@@ -1,7 +1,9 @@
 import {
   changePasswordEndpoint,
   changePhoneEndpoint,
+  deleteAccountEndpoint,
   endOtherSessionsEndpoint,
+  getDeletionPreviewEndpoint,
   getSecurityEndpoint,
   getServiceLinksEndpoint,
   removeEmailEndpoint,
@@ -21,8 +23,10 @@ import type { Feature } from '../feature.ts';
 import { authenticateRequest } from '../http/access.ts';
 import { deleteExpiredRateLimits } from '../http/rate-limits.ts';
 import { defineRoute } from '../http/route.ts';
+import { anonymiseDeletedAccounts } from './anonymisation.ts';
 import { requestCode } from './challenges.ts';
 import { changePassword, changePhone } from './credential-changes.ts';
+import { deleteAccount, getDeletionPreview } from './deletion.ts';
 import { removeEmail, requestEmailCode, verifyEmail } from './email.ts';
 import { requestRecoveryCode, resetPassword } from './recovery.ts';
 import { retrySecurityNotices } from './security-notices.ts';
@@ -86,9 +90,18 @@ const settingsRoutes = [
   defineRoute(saveLanguageEndpoint, ({ context, session, body }) =>
     saveLanguage(context.db, session.userId, body.language),
   ),
+  defineRoute(getDeletionPreviewEndpoint, ({ context, session }) =>
+    getDeletionPreview(context.db, session),
+  ),
+  defineRoute(deleteAccountEndpoint, ({ context, session }) => deleteAccount(context, session)),
 ];
 
 export const accountsFeature: Feature = {
   routes: [...signInRoutes, ...securityRoutes, ...settingsRoutes],
-  sweeps: [deleteExpiredCredentials, deleteExpiredRateLimits, retrySecurityNotices],
+  sweeps: [
+    deleteExpiredCredentials,
+    deleteExpiredRateLimits,
+    retrySecurityNotices,
+    anonymiseDeletedAccounts,
+  ],
 };

@@ -1,38 +1,20 @@
-import { addDays, addSeconds } from 'date-fns';
+import { getAddressSubject } from '@inlay/server/http/rate-limits';
+import { addDays } from 'date-fns';
 import { describe, expect, test, vi } from 'vitest';
+import { bindAccountRequests, toWrongCode } from '../support/account-requests.ts';
 import { getLatestCode, TEST_NOW } from '../support/builders.ts';
 import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer({ LOG_LEVEL: 'silent' });
+const { advanceSeconds, getTicket, receiveCode, verifyCode } = bindAccountRequests(server);
 const PHONE = '+819012345678';
-
-function advanceSeconds(seconds) {
-  server.setTime(addSeconds(server.context.clock.now(), seconds));
-}
 
 function requestCode(phone = PHONE) {
   return server.request(null, 'POST', '/auth/sms/request', { phone });
 }
 
-async function receiveCode(phone = PHONE) {
-  const { body } = await requestCode(phone);
-  return { challengeId: body.challengeId, code: getLatestCode(server.context.outbox, phone) };
-}
-
-function verifyCode(attempt) {
-  return server.request(null, 'POST', '/auth/sms/verify', attempt);
-}
-
-async function getTicket(phone = PHONE) {
-  return (await verifyCode(await receiveCode(phone))).body.ticket;
-}
-
 function submitPassword(body) {
   return server.request(null, 'POST', '/auth/password', body);
-}
-
-function toWrongAttempt(attempt) {
-  return { ...attempt, code: attempt.code === '000000' ? '000001' : '000000' };
 }
 
 describe('SMS codes', () => {
@@ -55,7 +37,7 @@ describe('SMS codes', () => {
   });
 
   test('a code works once, even when sent concurrently', async () => {
-    const attempt = await receiveCode();
+    const attempt = await receiveCode(PHONE);
     const responses = await Promise.all([
       verifyCode(attempt),
       verifyCode(attempt),
@@ -65,7 +47,7 @@ describe('SMS codes', () => {
   });
 
   test('a code expires after five minutes', async () => {
-    const attempt = await receiveCode();
+    const attempt = await receiveCode(PHONE);
     advanceSeconds(300);
     expect(await verifyCode(attempt)).toMatchObject(buildRefusal(422, 'code_expired'));
   });
@@ -74,8 +56,9 @@ describe('SMS codes', () => {
     [4, 200],
     [5, 422],
   ])('after %i wrong attempts the right code gives %i', async (wrongCount, expected) => {
-    const attempt = await receiveCode();
-    for (let index = 0; index < wrongCount; index++) await verifyCode(toWrongAttempt(attempt));
+    const attempt = await receiveCode(PHONE);
+    for (let index = 0; index < wrongCount; index++)
+      await verifyCode({ ...attempt, code: toWrongCode(attempt.code) });
     expect((await verifyCode(attempt)).status).toBe(expected);
   });
 
@@ -86,14 +69,14 @@ describe('SMS codes', () => {
   });
 
   test('a newer request ends the earlier code', async () => {
-    const earlierAttempt = await receiveCode();
+    const earlierAttempt = await receiveCode(PHONE);
     advanceSeconds(60);
     await requestCode();
     expect(await verifyCode(earlierAttempt)).toMatchObject(buildRefusal(422, 'code_expired'));
   });
 
   test("a request from another address does not end the owner's code", async () => {
-    const attempt = await receiveCode();
+    const attempt = await receiveCode(PHONE);
     await server.app.inject({
       method: 'POST',
       url: '/auth/sms/request',
@@ -111,6 +94,59 @@ describe('SMS codes', () => {
     expect(await requestCode()).toMatchObject(buildRefusal(429, 'rate_limited'));
   });
 
+  test('a request past the cap leaves the last code valid', async () => {
+    let attempt;
+    for (let index = 0; index < 10; index++) {
+      attempt = await receiveCode(PHONE);
+      advanceSeconds(60);
+    }
+    await requestCode();
+    expect((await verifyCode(attempt)).status).toBe(200);
+  });
+
+  test('a request without a phone is refused on the phone field', async () => {
+    const { body } = await server.request(null, 'POST', '/auth/sms/request', {});
+    expect(body.error.fields).toEqual({ phone: { code: 'required' } });
+  });
+
+  test.each(['sign_in', 'reset_password'])(
+    'a %s request does not reveal whether the number has an account',
+    async (purpose) => {
+      async function listResponses(phone) {
+        const request = await server.request(null, 'POST', '/auth/sms/request', { phone, purpose });
+        const { challengeId, ...otherFields } = request.body;
+        const code = toWrongCode(getLatestCode(server.context.outbox, phone));
+        return [request.status, otherFields, await verifyCode({ challengeId, code })];
+      }
+      const worker = await server.createWorker();
+      expect(await listResponses(worker.phone)).toEqual(await listResponses(PHONE));
+    },
+  );
+
+  test('addresses in one IPv6 prefix share a cap of 200 codes an hour', async () => {
+    const statuses = [];
+    for (let index = 0; index <= 200; index++) {
+      const response = await server.app.inject({
+        method: 'POST',
+        url: '/auth/sms/request',
+        body: { phone: `+8190${12_340_000 + index}` },
+        remoteAddress: `2001:db8:0:${index.toString(16)}::1`,
+      });
+      statuses.push(response.statusCode);
+    }
+    expect(statuses.indexOf(429)).toBe(200);
+  });
+
+  test.each([
+    ['192.0.2.7', '192.0.2.7'],
+    ['::ffff:192.0.2.7', '192.0.2.7'],
+    ['2001:DB8:0:1ff::1', '2001:db8:0:100::'],
+    ['fe80::1%eth0', 'fe80::'],
+    ['unknown', 'unknown'],
+  ])('the address %s is counted as %s', (address, expected) => {
+    expect(getAddressSubject(address)).toBe(expected);
+  });
+
   test('a gateway failure is reported and can be retried at once', async () => {
     vi.spyOn(server.context.smsService, 'send').mockRejectedValueOnce(new Error('Gateway down'));
     expect(await requestCode()).toMatchObject(buildRefusal(503, 'sms_unavailable'));
@@ -121,7 +157,7 @@ describe('SMS codes', () => {
 describe('passwords', () => {
   test('a new account gets a working token', async () => {
     const { body } = await submitPassword({
-      ticket: await getTicket(),
+      ticket: await getTicket(PHONE),
       password: 'secret123',
       role: 'clinic',
     });
@@ -135,7 +171,7 @@ describe('passwords', () => {
     '%s is too weak for a new account',
     async (password) => {
       const response = await submitPassword({
-        ticket: await getTicket(),
+        ticket: await getTicket(PHONE),
         password,
         role: 'worker',
       });
@@ -166,13 +202,13 @@ describe('passwords', () => {
   });
 
   test('a ticket signs in once', async () => {
-    const body = { ticket: await getTicket(), password: 'secret123', role: 'worker' };
+    const body = { ticket: await getTicket(PHONE), password: 'secret123', role: 'worker' };
     await submitPassword(body);
     expect(await submitPassword(body)).toMatchObject(buildRefusal(422, 'ticket_expired'));
   });
 
   test('the password is stored as argon2id with the required cost', async () => {
-    await submitPassword({ ticket: await getTicket(), password: 'secret123', role: 'worker' });
+    await submitPassword({ ticket: await getTicket(PHONE), password: 'secret123', role: 'worker' });
     const [user] = await server.runSql('select password_hash from users');
     expect(user.password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
   });
