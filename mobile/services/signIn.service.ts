@@ -1,5 +1,7 @@
 import {
   requestCodeEndpoint,
+  requestRecoveryCodeEndpoint,
+  resetPasswordEndpoint,
   signInEndpoint,
   signOutEndpoint,
   verifyCodeEndpoint,
@@ -18,6 +20,14 @@ export function verifyCode(body: EndpointInput<typeof verifyCodeEndpoint>['body'
 
 export function signIn(body: EndpointInput<typeof signInEndpoint>['body']) {
   return callEndpoint(signInEndpoint, { body: { ...body, language: getLanguage() } });
+}
+
+export function requestRecoveryCode({ ticket }: { ticket: string }) {
+  return callEndpoint(requestRecoveryCodeEndpoint, { body: { ticket, language: getLanguage() } });
+}
+
+export function resetPassword(body: EndpointInput<typeof resetPasswordEndpoint>['body']) {
+  return callEndpoint(resetPasswordEndpoint, { body: { ...body, language: getLanguage() } });
 }
 
 export function signOut() {

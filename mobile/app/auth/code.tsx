@@ -4,39 +4,41 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
-import { Notice } from '@/components/Notice';
+import { useRequestSmsCode } from '@/hooks/useCodeRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useRequestCode, useVerifyCode } from '@/hooks/useSignIn';
-import { showToast } from '@/store/toast';
-import { getErrorMessage } from '@/utils/requestError';
+import { useVerifyCode } from '@/hooks/useSignIn';
 
 const codeSchema = verifyCodeEndpoint.body.pick({ code: true });
 
 export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const { t } = useTranslation();
-  const { phone, challengeId } = route.params;
+  const { phone, purpose, challenge } = route.params;
+  const isReset = purpose === 'reset_password';
   const verifyCode = useVerifyCode();
-  const requestCode = useRequestCode();
+  const requestCode = useRequestSmsCode();
   const form = useSchemaForm({
     defaultValues: { code: '' },
     schema: codeSchema,
     async onSubmit({ code }) {
-      const { ticket, isNew } = await verifyCode.mutateAsync({ challengeId, code });
-      if (isNew) navigation.replace('SignUp', { ticket });
+      const { challengeId } = challenge;
+      const { ticket, isNew, maskedEmail } = await verifyCode.mutateAsync({ challengeId, code });
+      if (isReset) navigation.replace('ResetPassword', { ticket, maskedEmail });
+      else if (isNew) navigation.replace('SignUp', { ticket });
       else navigation.replace('Password', { ticket, phone });
     },
   });
 
-  function handleCodeResent(response: { challengeId: string }) {
-    navigation.setParams({ challengeId: response.challengeId });
+  async function resendCode() {
+    navigation.setParams({ challenge: await requestCode.mutateAsync({ phone, purpose }) });
     form.reset();
-    showToast({ message: t('auth.resent') });
   }
 
   return (
     <AuthScreen
-      title={t('auth.codeTitle')}
-      intro={t('auth.codeIntro', { phone: formatPhone(phone) })}
+      title={t(isReset ? 'auth.reset.title' : 'auth.codeTitle')}
+      intro={t(isReset ? 'auth.reset.codeIntro' : 'auth.codeIntro', {
+        recipient: formatPhone(phone),
+      })}
     >
       <form.AppField name="code">
         {(field) => (
@@ -50,12 +52,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
       <form.AppForm>
         <form.SubmitButton label={t('auth.continue')} />
       </form.AppForm>
-      {requestCode.error && <Notice tone="error" message={getErrorMessage(requestCode.error)} />}
-      <ResendCodeButton
-        key={challengeId}
-        isLoading={requestCode.isPending}
-        onPress={() => requestCode.mutate({ phone }, { onSuccess: handleCodeResent })}
-      />
+      <ResendCodeButton sentCode={challenge} onResend={resendCode} />
     </AuthScreen>
   );
 }

@@ -1,22 +1,25 @@
-import { requestCodeEndpoint } from '@inlay/core/api/auth';
+import { phoneSchema } from '@inlay/core/api/auth';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Notice } from '@/components/Notice';
+import { useRequestSmsCode } from '@/hooks/useCodeRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useRequestCode } from '@/hooks/useSignIn';
 import { useSessionStore } from '@/store/session';
 
 export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
   const { t } = useTranslation();
   const hasExpired = useSessionStore((state) => state.hasExpired);
-  const requestCode = useRequestCode();
+  const requestCode = useRequestSmsCode();
   const form = useSchemaForm({
     defaultValues: { phone: '' },
-    schema: requestCodeEndpoint.body.required({ phone: true }),
+    schema: phoneSchema,
     async onSubmit({ phone }) {
-      const { challengeId } = await requestCode.mutateAsync({ phone });
-      navigation.navigate('Code', { phone, challengeId });
+      const request = { phone, purpose: 'sign_in' } as const;
+      navigation.navigate('Code', {
+        ...request,
+        challenge: await requestCode.mutateAsync(request),
+      });
     },
   });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { RoleField } from '@/components/auth/RoleField';
+import { TermsConsent } from '@/components/auth/TermsConsent';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSignIn } from '@/hooks/useSignIn';
 
@@ -22,6 +23,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
       <form.AppField name="password">
         {(field) => <field.Password isNew label={t('auth.password')} />}
       </form.AppField>
+      <TermsConsent />
       <form.AppForm>
         <form.SubmitButton label={t('auth.signUp')} />
       </form.AppForm>

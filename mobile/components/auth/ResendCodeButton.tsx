@@ -1,23 +1,38 @@
 import { CODE_RESEND_SECONDS } from '@inlay/core/rules/credentials';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import type { SentCode } from '@/hooks/useCodeRequests';
+import { showToast } from '@/store/toast';
+import { getErrorMessage } from '@/utils/requestError';
 
-/** Counts down from when it mounts. Give it the challenge id as its `key` to restart it. */
-export function ResendCodeButton({ isLoading, onPress }: { isLoading: boolean; onPress(): void }) {
-  const { t } = useTranslation();
-  const [remainingSeconds, setRemainingSeconds] = useState(CODE_RESEND_SECONDS);
-
+/** Measured against the clock, because timers stop while the user reads the code in another app. */
+function useRemainingSeconds({ sentAtMs }: SentCode): number {
+  const [nowMs, setNowMs] = useState(() => Date.now());
   useEffect(() => {
-    // Measured against a deadline, because timers stop while the user reads the SMS in another app.
-    const deadlineMs = Date.now() + CODE_RESEND_SECONDS * 1000;
-    const timer = setInterval(
-      () => setRemainingSeconds(Math.max(0, Math.ceil((deadlineMs - Date.now()) / 1000))),
-      1000,
-    );
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
+  return CODE_RESEND_SECONDS - Math.floor(Math.max(0, nowMs - sentAtMs) / 1000);
+}
+
+interface ResendCodeButtonProps {
+  sentCode: SentCode;
+  onResend(): Promise<void>;
+}
+
+/** A countdown that turns into a button once the server allows another code. */
+export function ResendCodeButton({ sentCode, onResend }: ResendCodeButtonProps) {
+  const { t } = useTranslation();
+  const remainingSeconds = useRemainingSeconds(sentCode);
+  const resend = useMutation({
+    mutationFn: onResend,
+    meta: { isErrorHandled: true },
+    onSuccess: () => showToast({ message: t('auth.resent') }),
+  });
 
   if (remainingSeconds > 0) {
     return (
@@ -27,13 +42,16 @@ export function ResendCodeButton({ isLoading, onPress }: { isLoading: boolean; o
     );
   }
   return (
-    <Button
-      needsConnection
-      isCompact
-      variant="text"
-      label={t('auth.resend')}
-      isLoading={isLoading}
-      onPress={onPress}
-    />
+    <>
+      {resend.error && <Notice tone="error" message={getErrorMessage(resend.error)} />}
+      <Button
+        needsConnection
+        isCompact
+        variant="text"
+        label={t('auth.resend')}
+        isLoading={resend.isPending}
+        onPress={resend.mutate}
+      />
+    </>
   );
 }
