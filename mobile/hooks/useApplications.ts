@@ -4,6 +4,7 @@ import { BOOKING_QUERY_ROOTS, queryRoots } from '@/constants/queryKeys';
 import {
   acceptApplication,
   applyForPosting,
+  applyForPostings,
   declineApplication,
   fetchAppliedPostings,
   fetchPostingApplicants,
@@ -11,6 +12,7 @@ import {
   withdrawApplication,
 } from '@/services/applications.service';
 import { showToast } from '@/store/toast';
+import { getAcceptErrorMessage } from '@/utils/acceptError';
 import { formatName } from '@/utils/format';
 import { getOfflineOptions, pagingOptions } from '@/utils/queryClient';
 
@@ -20,6 +22,10 @@ export function useApply() {
   return useMutation({ mutationFn: applyForPosting, meta: { ...meta, isErrorHandled: true } });
 }
 
+export function useBatchApply() {
+  return useMutation({ mutationFn: applyForPostings, meta });
+}
+
 export function useWithdrawApplication() {
   return useMutation({ mutationFn: withdrawApplication, meta });
 }
@@ -27,7 +33,8 @@ export function useWithdrawApplication() {
 export function useAcceptApplication() {
   return useMutation({
     mutationFn: acceptApplication,
-    meta,
+    meta: { ...meta, isErrorHandled: true },
+    onError: (error) => showToast({ message: getAcceptErrorMessage(error), isError: true }),
     onSuccess: ({ worker }) =>
       showToast({
         message: t('postings.applicants.accepted', { name: formatName(worker.displayName) }),

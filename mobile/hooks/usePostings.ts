@@ -1,10 +1,12 @@
-import type { PostingDetail, PostingPeriod } from '@inlay/core/api/postings';
+import type { OwnPosting, Posting, PostingDetail, PostingPeriod } from '@inlay/core/api/postings';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { BOOKING_QUERY_ROOTS, queryRoots } from '@/constants/queryKeys';
 import {
   cancelPosting,
   closePosting,
   createPostings,
+  fetchMarket,
+  fetchOtherDates,
   fetchOwnPosting,
   fetchOwnPostings,
   fetchPosting,
@@ -25,11 +27,32 @@ export function usePosting(postingId: string) {
   });
 }
 
+export function useOtherDates(postingId: string) {
+  return useInfiniteQuery({
+    queryKey: [queryRoots.postings, 'otherDates', postingId],
+    queryFn: ({ pageParam }) => fetchOtherDates(postingId, pageParam),
+    ...pagingOptions,
+  });
+}
+
+type MarketTerms = Pick<Posting, 'role' | 'start' | 'end'> & { dates: string[] };
+
+export function useMarket({ role, dates, start, end }: MarketTerms) {
+  const query = { role, dates: dates.join(','), start, end };
+  return useQuery({
+    // Outside the booking roots: no booking changes these figures.
+    queryKey: ['market', query],
+    queryFn: () => fetchMarket(query),
+    enabled: dates.length > 0 && start < end,
+  });
+}
+
 export function useOwnPosting(postingId: string) {
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: [queryRoots.postings, 'own', postingId],
     queryFn: () => fetchOwnPosting(postingId),
-    staleTime: 0,
+    ...getCachedListItemOptions<OwnPosting>(queryClient, 'postings', postingId),
   });
 }
 

@@ -1,10 +1,12 @@
 import type { EndpointInput } from '@inlay/core/api/endpoint';
+import { getMarketEndpoint } from '@inlay/core/api/market';
 import {
   cancelPostingEndpoint,
   closePostingEndpoint,
   createPostingsEndpoint,
   getOwnPostingEndpoint,
   getPostingEndpoint,
+  listOtherDatesEndpoint,
   listOwnPostingsEndpoint,
   updatePostingEndpoint,
   type PostingPeriod,
@@ -13,6 +15,19 @@ import { callEndpoint } from '@/utils/apiClient';
 
 export function fetchPosting(id: string) {
   return callEndpoint(getPostingEndpoint, { params: { id } });
+}
+
+const OTHER_DATES_PAGE_SIZE = 10;
+
+export function fetchOtherDates(id: string, cursor?: string) {
+  return callEndpoint(listOtherDatesEndpoint, {
+    params: { id },
+    query: { cursor, limit: OTHER_DATES_PAGE_SIZE },
+  });
+}
+
+export function fetchMarket(query: EndpointInput<typeof getMarketEndpoint>['query']) {
+  return callEndpoint(getMarketEndpoint, { query });
 }
 
 export function fetchOwnPosting(id: string) {

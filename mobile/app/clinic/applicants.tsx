@@ -1,12 +1,35 @@
+import type { Posting } from '@inlay/core/api/postings';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Layout';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { ApplicantCard } from '@/components/postings/ApplicantCard';
+import { ScheduleText } from '@/components/postings/ScheduleText';
 import { TabScreen } from '@/components/TabScreen';
+import { Touchable } from '@/components/Touchable';
 import { useWaitingApplicants } from '@/hooks/useApplications';
-import { formatSchedule } from '@/utils/format';
+
+function PostingHeading({ posting }: { posting: Posting }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('OwnPosting', { postingId: posting.id })}>
+      <Row>
+        <Column fill gap="none">
+          <ScheduleText color="brand" schedule={posting} />
+          <AppText variant="label" color="secondary">
+            {t(`common.qualifications.${posting.role}`)} ·{' '}
+            {t('postings.seatCount', { count: posting.headcount })}
+          </AppText>
+        </Column>
+        <Icon name="chevron-right" color="hint" />
+      </Row>
+    </Touchable>
+  );
+}
 
 export function ApplicantsScreen() {
   const { t } = useTranslation();
@@ -26,10 +49,7 @@ export function ApplicantsScreen() {
         renderItem={(applicant, previousApplicant) => (
           <Column>
             {applicant.postingId !== previousApplicant?.postingId && (
-              <AppText role="heading" bold>
-                {formatSchedule(applicant.posting)} ·{' '}
-                {t(`common.qualifications.${applicant.posting.role}`)}
-              </AppText>
+              <PostingHeading posting={applicant.posting} />
             )}
             <ApplicantCard applicant={applicant} />
           </Column>

@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { ApplicantCard } from '@/components/postings/ApplicantCard';
+import { InviteButton } from '@/components/postings/InviteButton';
 import { OwnPostingActions } from '@/components/postings/OwnPostingActions';
 import { OwnPostingTags } from '@/components/postings/OwnPostingTags';
 import { TermsCard } from '@/components/postings/TermsCard';
@@ -27,12 +28,13 @@ export function OwnPostingScreen({ route }: ScreenProps<'OwnPosting'>) {
           getKey={(applicant) => applicant.id}
           renderItem={(applicant) => <ApplicantCard applicant={applicant} />}
           emptyState={<EmptyState icon="users" title={t('postings.applicants.none')} />}
+          footer={<OwnPostingActions posting={posting} />}
           header={
             <>
               <TermsCard terms={posting}>
                 <OwnPostingTags posting={posting} />
+                <InviteButton posting={posting} />
               </TermsCard>
-              <OwnPostingActions posting={posting} />
               <AppText role="heading" variant="title">
                 {t('postings.applicants.title')}
               </AppText>

@@ -1,6 +1,5 @@
-import { POSTING_PERIODS, type PostingPeriod } from '@inlay/core/api/postings';
+import { POSTING_PERIODS } from '@inlay/core/api/postings';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,12 +9,13 @@ import { Segments } from '@/components/Segments';
 import { TabScreen } from '@/components/TabScreen';
 import { useMeQuery } from '@/hooks/useMe';
 import { useOwnPostings } from '@/hooks/usePostings';
+import { setPostingPeriod, usePostingPeriod } from '@/store/postingPeriod';
 
 export function PostingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const meQuery = useMeQuery();
-  const [period, setPeriod] = useState<PostingPeriod>('upcoming');
+  const period = usePostingPeriod();
   const query = useOwnPostings(period);
   const disabledReasons = {
     approved: undefined,
@@ -29,7 +29,7 @@ export function PostingsScreen() {
         query={query}
         onRefresh={() => Promise.all([query.refetch(), meQuery.refetch()])}
         getKey={(posting) => posting.id}
-        renderItem={(posting) => <OwnPostingCard posting={posting} />}
+        renderItem={(posting) => <OwnPostingCard posting={posting} isPast={period === 'past'} />}
         emptyState={
           <EmptyState
             icon="clipboard"
@@ -51,7 +51,7 @@ export function PostingsScreen() {
                 label: t(`postings.periods.${value}`),
               }))}
               value={period}
-              onChange={setPeriod}
+              onChange={setPostingPeriod}
             />
           </>
         }

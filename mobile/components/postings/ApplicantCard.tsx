@@ -68,7 +68,7 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const { worker, posting } = applicant;
+  const { worker, posting, shiftId } = applicant;
   const status = getApplicationStatusAt(applicant, now);
 
   return (
@@ -87,6 +87,14 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }) {
       </Touchable>
       <Column gap="xs">
         <DetailRow
+          label={t('postings.applicants.completedShifts')}
+          value={t('postings.applicants.shiftCount', { count: applicant.completedShiftCount })}
+        />
+        <DetailRow
+          label={t('postings.applicants.sharedShifts')}
+          value={t('postings.applicants.shiftCount', { count: applicant.sharedShiftCount })}
+        />
+        <DetailRow
           label={t('postings.applicants.desiredWage')}
           value={formatYen(worker.desiredWage)}
         />
@@ -95,11 +103,19 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }) {
       {listApplicationActions(applicant, 'clinic', now).length > 0 ? (
         <AnswerButtons applicant={applicant} />
       ) : (
-        <Row>
+        <Row wrap justify="space-between">
           <StatusTag
             tone={status === 'accepted' ? 'success' : 'neutral'}
             label={t(`postings.applicants.statuses.${status}`)}
           />
+          {shiftId !== null && (
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('postings.viewBooking')}
+              onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
+            />
+          )}
         </Row>
       )}
     </Card>

@@ -48,16 +48,18 @@ export function ApplyFooter({ posting }: { posting: PostingDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const apply = useApply();
-  const { application, applyBlock, shiftId } = posting;
+  const { application, applyBlock, shiftId, isInvited } = posting;
 
   if (application?.status === 'applied') return <WaitingFooter application={application} />;
   if (shiftId)
     return (
-      <Button
-        icon="check-circle"
-        label={t('postings.viewBooking')}
-        onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
-      />
+      <>
+        <Notice tone="success" message={t('errors.already_booked')} />
+        <Button
+          label={t('postings.viewBooking')}
+          onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
+        />
+      </>
     );
 
   const playSuccessHaptic = () =>
@@ -65,9 +67,12 @@ export function ApplyFooter({ posting }: { posting: PostingDetail }) {
   return (
     <>
       {apply.error && !applyBlock && <Notice tone="error" message={getErrorMessage(apply.error)} />}
+      {isInvited && !applyBlock && !apply.error && (
+        <Notice icon="zap" message={t('postings.invitedNote')} />
+      )}
       <Button
         needsConnection
-        label={t('postings.apply')}
+        label={t(isInvited ? 'postings.bookNow' : 'postings.apply')}
         isLoading={apply.isPending}
         disabledReason={applyBlock ? t(`errors.${applyBlock}`) : undefined}
         onPress={() => apply.mutate(posting, { onSuccess: playSuccessHaptic })}

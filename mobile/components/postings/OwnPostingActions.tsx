@@ -3,9 +3,11 @@ import { listPostingActions } from '@inlay/core/rules/postings';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { PostAgainButton } from '@/components/postings/PostAgainButton';
 import { ReasonSheet } from '@/components/ReasonSheet';
 import { useCancelPosting, useClosePosting } from '@/hooks/usePostings';
 import { useNow } from '@/store/clock';
@@ -31,6 +33,12 @@ export function OwnPostingActions({ posting }: { posting: OwnPosting }) {
 
   return (
     <Column>
+      {actions.length > 0 && (
+        <AppText role="heading" variant="title">
+          {t('postings.manage')}
+        </AppText>
+      )}
+      <PostAgainButton postingId={posting.id} />
       {actions.includes('edit') && (
         <Button
           isCompact

@@ -6,16 +6,20 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { OwnPostingTags } from '@/components/postings/OwnPostingTags';
-import { formatSchedule, formatWage } from '@/utils/format';
+import { PostAgainButton } from '@/components/postings/PostAgainButton';
+import { ScheduleText } from '@/components/postings/ScheduleText';
+import { Touchable } from '@/components/Touchable';
+import { formatWage } from '@/utils/format';
 
-export function OwnPostingCard({ posting }: { posting: OwnPosting }) {
+export function OwnPostingCard({ posting, isPast }: { posting: OwnPosting; isPast?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <Card onPress={() => navigation.navigate('OwnPosting', { postingId: posting.id })}>
+  const openPosting = () => navigation.navigate('OwnPosting', { postingId: posting.id });
+  const summary = (
+    <Column gap="md">
       <Row>
         <Column fill gap="none">
-          <AppText bold>{formatSchedule(posting)}</AppText>
+          <ScheduleText schedule={posting} />
           <AppText variant="label" color="secondary">
             {t(`common.qualifications.${posting.role}`)} · {formatWage(posting.wage)}
           </AppText>
@@ -23,6 +27,13 @@ export function OwnPostingCard({ posting }: { posting: OwnPosting }) {
         <Icon name="chevron-right" color="hint" />
       </Row>
       <OwnPostingTags posting={posting} />
+    </Column>
+  );
+  if (!isPast) return <Card onPress={openPosting}>{summary}</Card>;
+  return (
+    <Card>
+      <Touchable onPress={openPosting}>{summary}</Touchable>
+      <PostAgainButton postingId={posting.id} />
     </Card>
   );
 }

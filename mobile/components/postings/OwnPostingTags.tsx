@@ -1,9 +1,11 @@
 import type { OwnPosting } from '@inlay/core/api/postings';
 import type { PostingStatus } from '@inlay/core/rules/enums';
+import { getPostingStatusAt } from '@inlay/core/rules/postings';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Layout';
 import { StatusTag } from '@/components/StatusTag';
 import type { Tone } from '@/constants/theme';
+import { useNow } from '@/store/clock';
 
 const STATUS_TONES: Record<PostingStatus, Tone> = {
   open: 'info',
@@ -14,7 +16,8 @@ const STATUS_TONES: Record<PostingStatus, Tone> = {
 
 export function OwnPostingTags({ posting }: { posting: OwnPosting }) {
   const { t } = useTranslation();
-  const { status, bookedCount, headcount, waitingCount } = posting;
+  const status = getPostingStatusAt(posting, useNow());
+  const { bookedCount, headcount, waitingCount, invitedCount } = posting;
   return (
     <Row wrap gap="xs">
       <StatusTag tone={STATUS_TONES[status]} label={t(`postings.statuses.${status}`)} />
@@ -29,6 +32,9 @@ export function OwnPostingTags({ posting }: { posting: OwnPosting }) {
           icon="clock"
           label={t('postings.waitingCount', { count: waitingCount })}
         />
+      )}
+      {status === 'open' && invitedCount > 0 && (
+        <StatusTag icon="send" label={t('postings.invitedCount', { count: invitedCount })} />
       )}
     </Row>
   );

@@ -9,13 +9,13 @@ import { Card } from '@/components/Card';
 import { IconText } from '@/components/IconText';
 import { Row } from '@/components/Layout';
 import { PostingTags } from '@/components/postings/PostingTags';
+import { ScheduleText } from '@/components/postings/ScheduleText';
 import { Rating } from '@/components/Rating';
 import { spacing } from '@/constants/theme';
 import {
   formatDistance,
   formatName,
   formatPrefecture,
-  formatSchedule,
   formatTimeRange,
   formatWage,
   formatYen,
@@ -40,9 +40,13 @@ export const PostingCard = memo(function PostingCard({ posting, showsDate }: Pos
       onPress={() => navigation.navigate('PostingDetail', { postingId: posting.id })}
     >
       <Row wrap justify="space-between" style={styles.line}>
-        <AppText bold color="brand">
-          {showsDate ? formatSchedule(posting) : formatTimeRange(posting)}
-        </AppText>
+        {showsDate ? (
+          <ScheduleText color="brand" schedule={posting} />
+        ) : (
+          <AppText bold color="brand">
+            {formatTimeRange(posting)}
+          </AppText>
+        )}
         <AppText variant="title" color="brand">
           {t('postings.total', { amount: expectedPay })}
         </AppText>

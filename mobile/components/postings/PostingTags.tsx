@@ -26,13 +26,13 @@ function WageComparisonTag({ difference }: { difference: number }) {
   return <StatusTag tone="success" icon="check" label={t('postings.atDesired')} />;
 }
 
-/** How a posting relates to the signed-in worker. */
-export function PostingTags({ posting }: { posting: PostingDetail }) {
+/** The worker's invitation, application or clash. Place it in a `Row`. */
+export function BookingStateTags({ posting }: { posting: PostingDetail }) {
   const { t } = useTranslation();
-  const { desiredWage, qualification } = useWorkerProfile();
   const blockTag = BLOCK_TAGS.find(({ block }) => block === posting.applyBlock);
   return (
-    <Row wrap gap="xs">
+    <>
+      {posting.isInvited && <StatusTag tone="info" icon="zap" label={t('postings.tags.invited')} />}
       {blockTag && (
         <StatusTag
           tone={blockTag.tone}
@@ -40,6 +40,17 @@ export function PostingTags({ posting }: { posting: PostingDetail }) {
           label={t(`postings.tags.${blockTag.block}`)}
         />
       )}
+    </>
+  );
+}
+
+/** How a posting relates to the signed-in worker. */
+export function PostingTags({ posting }: { posting: PostingDetail }) {
+  const { t } = useTranslation();
+  const { desiredWage, qualification } = useWorkerProfile();
+  return (
+    <Row wrap gap="xs">
+      <BookingStateTags posting={posting} />
       {posting.role === qualification ? (
         <WageComparisonTag difference={posting.wage - desiredWage} />
       ) : (

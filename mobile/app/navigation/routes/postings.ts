@@ -9,7 +9,8 @@ import { useWaitingApplicantCount } from '@/hooks/useApplications';
 
 export type PostingParams = {
   PostingDetail: { postingId: string };
-  NewPosting: undefined;
+  /** `templateId` is an earlier posting to post again. */
+  NewPosting: { templateId: string } | undefined;
   EditPosting: { postingId: string };
   OwnPosting: { postingId: string };
 };
