@@ -5,12 +5,12 @@ import {
   getInput,
   getText,
   openPicker,
-  pickDateTime,
   pressButton,
   pressRow,
   selectOption,
   selectTab,
 } from '../support/page-actions.ts';
+import { toggleCheckbox } from '../support/posting-actions.ts';
 import { signUp } from '../support/sign-in-actions.ts';
 
 async function setUpClinic(page) {
@@ -54,9 +54,8 @@ test('a new clinic posts, and a new worker marks the day, applies and is booked'
   await server.runSql(`update worker_profiles set verified = 'approved'`);
   await server.runSql(`update clinics set verified = 'approved'`);
 
-  await clinicPage.reload();
   await pressButton(clinicPage, 'New posting');
-  await pickDateTime(clinicPage, 'Date', '2027-02-12');
+  await toggleCheckbox(clinicPage, 'Friday 12 February');
   await getInput(clinicPage, 'Hourly wage').fill('2000');
   await pressButton(clinicPage, 'Post shift');
   await expect(getText(clinicPage, '0 of 1 booked')).toBeVisible();
@@ -67,11 +66,11 @@ test('a new clinic posts, and a new worker marks the day, applies and is booked'
   await pressButton(workerPage, 'Apply');
   await expect(getButton(workerPage, 'Withdraw application')).toBeVisible();
 
-  await clinicPage.reload();
   await selectTab(clinicPage, 'Applicants');
   await pressButton(clinicPage, 'Accept');
   await expect(getText(clinicPage, 'Hana Sample is booked')).toBeVisible();
 
-  await workerPage.reload();
+  await expect(getButton(workerPage, 'View booking')).toBeVisible();
+  await pressButton(workerPage, 'Back');
   await expect(getFebruaryCell(workerPage, 12)).toHaveAccessibleName(/Booked 09:00–13:00/);
 });
