@@ -1,0 +1,94 @@
+import type { Shift } from '@inlay/core/api/shifts';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { OfferSection } from '@/components/offers/OfferSection';
+import { PagedList } from '@/components/PagedList';
+import { Segments } from '@/components/Segments';
+import { ClinicShiftCard } from '@/components/shifts/ClinicShiftCard';
+import { MonthHeading } from '@/components/shifts/MonthHeading';
+import { TabScreen } from '@/components/TabScreen';
+import { useActionableShiftCount, useActionableShifts, useShifts } from '@/hooks/useShifts';
+
+const VIEWS = ['actionable', 'upcoming', 'finished'] as const;
+type ShiftView = (typeof VIEWS)[number];
+
+const EMPTY_ICONS = {
+  actionable: 'check-circle',
+  upcoming: 'calendar',
+  finished: 'archive',
+} as const;
+
+/** An offer belongs to the worker, so only their latest completed shift shows it. */
+function isLatestCompletedShift(shift: Shift, finishedShifts: Shift[]): boolean {
+  return (
+    shift ===
+    finishedShifts.find(
+      ({ workerId, status }) => workerId === shift.workerId && status === 'completed',
+    )
+  );
+}
+
+export function WorkedShiftsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actionableQuery = useActionableShifts();
+  const actionableCount = useActionableShiftCount();
+  const [selectedView, setSelectedView] = useState<ShiftView | null>(null);
+  // Moves on once nothing is left to do. A later arrival adds a badge but does not switch back.
+  if (!selectedView && actionableQuery.data && actionableCount === 0) setSelectedView('finished');
+  const view = selectedView ?? 'actionable';
+  const listQuery = useShifts(view === 'upcoming' ? 'upcoming' : 'finished');
+  const query = view === 'actionable' ? actionableQuery : listQuery;
+  const listedShifts = listQuery.data?.pages.flatMap((page) => page.items) ?? [];
+
+  return (
+    <TabScreen dataUpdatedAt={query.dataUpdatedAt}>
+      <PagedList
+        query={query}
+        onRefresh={() => Promise.all([actionableQuery.refetch(), listQuery.refetch()])}
+        getKey={(shift) => shift.id}
+        renderItem={(shift, previousShift) => (
+          <Column gap="md">
+            {view !== 'actionable' && <MonthHeading shift={shift} previousShift={previousShift} />}
+            <ClinicShiftCard shift={shift} />
+            {view === 'finished' && isLatestCompletedShift(shift, listedShifts) && (
+              <OfferSection shift={shift} />
+            )}
+          </Column>
+        )}
+        emptyState={
+          <EmptyState
+            icon={EMPTY_ICONS[view]}
+            title={t(`shifts.clinicViews.${view}.empty`)}
+            hint={t(`shifts.clinicViews.${view}.emptyHint`)}
+          />
+        }
+        header={
+          <>
+            <Segments
+              options={VIEWS.map((value) => ({
+                value,
+                label: t(`shifts.clinicViews.${value}.label`),
+                badgeCount: value === 'actionable' ? actionableCount : 0,
+              }))}
+              value={view}
+              onChange={setSelectedView}
+            />
+            {view === 'finished' && (
+              <ListRow
+                icon="file-text"
+                title={t('payouts.statement.title')}
+                subtitle={t('shifts.statementHint')}
+                onPress={() => navigation.navigate('Statement')}
+              />
+            )}
+          </>
+        }
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Shift } from '@inlay/core/api/shifts';
+import { canReviewShift } from '@inlay/core/rules/reviews';
+import { getConfirmedHours } from '@inlay/core/rules/shift-outcomes';
+import { hasOpenObjection, hasReturnedChange } from '@inlay/core/rules/shifts';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { ReturnedChangePanel } from '@/components/shifts/ChangeRequestCard';
+import { ConfirmationPanel } from '@/components/shifts/ConfirmationPanel';
+import { formatHours } from '@/components/shifts/formatHours';
+import { QuotedNote } from '@/components/shifts/QuotedNote';
+import { EditShiftButton } from '@/components/shifts/ShiftButtons';
+import { ShiftHeading } from '@/components/shifts/ShiftHeading';
+import { ShiftTags } from '@/components/shifts/ShiftTags';
+import { StatusTag } from '@/components/StatusTag';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/constants/theme';
+import { useShiftActions } from '@/hooks/useShiftActions';
+import { useNow } from '@/store/clock';
+import { formatYen } from '@/utils/format';
+
+/** A row of Worked shifts, with the buttons for whatever the shift is waiting for. */
+export function ClinicShiftCard({ shift }: { shift: Shift }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const actions = useShiftActions(shift);
+  const confirmedHours = getConfirmedHours(shift);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+      >
+        <Row>
+          <Column fill>
+            <ShiftHeading shift={shift} />
+          </Column>
+          <Icon name="chevron-right" color="hint" />
+        </Row>
+        <ShiftTags shift={shift}>
+          {canReviewShift(shift, now) && (
+            <StatusTag tone="info" icon="star" label={t('shifts.tags.reviewDue')} />
+          )}
+        </ShiftTags>
+        {confirmedHours && (
+          <DetailRow
+            isEmphasized
+            label={formatHours(confirmedHours)}
+            value={formatYen(shift.pay ?? 0)}
+          />
+        )}
+      </Touchable>
+      {actions.includes('complete') && <ConfirmationPanel shift={shift} />}
+      {hasOpenObjection(shift) && !hasReturnedChange(shift) && (
+        <>
+          <QuotedNote label={t('shifts.noteAuthor.clinic')} text={shift.objectionNote} />
+          <EditShiftButton shift={shift} />
+        </>
+      )}
+      <ReturnedChangePanel shift={shift} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg },
+  summary: { gap: spacing.md },
+});
