@@ -54,10 +54,11 @@ export function WorkedShiftsScreen() {
         renderItem={(shift, previousShift) => (
           <Column gap="md">
             {view !== 'actionable' && <MonthHeading shift={shift} previousShift={previousShift} />}
-            <ClinicShiftCard shift={shift} />
-            {view === 'finished' && isLatestCompletedShift(shift, listedShifts) && (
-              <OfferSection shift={shift} />
-            )}
+            <ClinicShiftCard shift={shift}>
+              {view === 'finished' && isLatestCompletedShift(shift, listedShifts) && (
+                <OfferSection shift={shift} />
+              )}
+            </ClinicShiftCard>
           </Column>
         )}
         emptyState={

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { OfferSection } from '@/components/offers/OfferSection';
 import { TermsCard } from '@/components/postings/TermsCard';
 import { ClinicOverview } from '@/components/profile/ClinicOverview';
 import { ShiftReviewSection } from '@/components/reviews/ShiftReviewSection';
@@ -65,7 +64,6 @@ function ShiftSections({ shift }: { shift: Shift }) {
       ) : (
         <ShiftWorkerCard shift={shift} />
       )}
-      <OfferSection shift={shift} />
       {!hasDiscrepancy(shift) && <ObjectionButton shift={shift} variant="text" />}
       <NoShowButton shift={shift} />
       <CancelShiftButton shift={shift} />

@@ -3,12 +3,15 @@ import { canReviewShift } from '@inlay/core/rules/reviews';
 import { getConfirmedHours } from '@inlay/core/rules/shift-outcomes';
 import { hasOpenObjection, hasReturnedChange } from '@inlay/core/rules/shifts';
 import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { FavouriteButton } from '@/components/profile/FavouriteButton';
 import { ReturnedChangePanel } from '@/components/shifts/ChangeRequestCard';
 import { ConfirmationPanel } from '@/components/shifts/ConfirmationPanel';
 import { formatHours } from '@/components/shifts/formatHours';
@@ -16,20 +19,40 @@ import { QuotedNote } from '@/components/shifts/QuotedNote';
 import { EditShiftButton } from '@/components/shifts/ShiftButtons';
 import { ShiftHeading } from '@/components/shifts/ShiftHeading';
 import { ShiftTags } from '@/components/shifts/ShiftTags';
-import { StatusTag } from '@/components/StatusTag';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import { useShiftActions } from '@/hooks/useShiftActions';
 import { useNow } from '@/store/clock';
 import { formatYen } from '@/utils/format';
 
+function FeedbackButtons({ shift: { id, worker, isFavourite } }: { shift: Shift }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (worker.displayName === null) return null;
+  return (
+    <Column>
+      <Button
+        isCompact
+        needsConnection
+        icon="star"
+        label={t('reviews.write')}
+        onPress={() =>
+          navigation.navigate('WriteReview', { shiftId: id, targetName: worker.displayName })
+        }
+      />
+      <FavouriteButton workerId={worker.userId} isFavourite={isFavourite} />
+    </Column>
+  );
+}
+
 /** A row of Worked shifts, with the buttons for whatever the shift is waiting for. */
-export function ClinicShiftCard({ shift }: { shift: Shift }) {
+export function ClinicShiftCard({ shift, children }: PropsWithChildren<{ shift: Shift }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const actions = useShiftActions(shift);
   const confirmedHours = getConfirmedHours(shift);
+  const isDisputed = hasOpenObjection(shift) || hasReturnedChange(shift);
 
   return (
     <Card style={styles.card}>
@@ -43,11 +66,7 @@ export function ClinicShiftCard({ shift }: { shift: Shift }) {
           </Column>
           <Icon name="chevron-right" color="hint" />
         </Row>
-        <ShiftTags shift={shift}>
-          {canReviewShift(shift, now) && (
-            <StatusTag tone="info" icon="star" label={t('shifts.tags.reviewDue')} />
-          )}
-        </ShiftTags>
+        <ShiftTags shift={shift} />
         {confirmedHours && (
           <DetailRow
             isEmphasized
@@ -64,6 +83,8 @@ export function ClinicShiftCard({ shift }: { shift: Shift }) {
         </>
       )}
       <ReturnedChangePanel shift={shift} />
+      {canReviewShift(shift, now) && !isDisputed && <FeedbackButtons shift={shift} />}
+      {children}
     </Card>
   );
 }

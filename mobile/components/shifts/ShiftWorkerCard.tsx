@@ -6,14 +6,16 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { OfferSection } from '@/components/offers/OfferSection';
 import { FavouriteButton } from '@/components/profile/FavouriteButton';
 import { Rating } from '@/components/Rating';
 import { Touchable } from '@/components/Touchable';
 
 /** The shift's worker as the clinic sees them. A former user has no profile to open. */
-export function ShiftWorkerCard({ shift: { worker, isFavourite } }: { shift: Shift }) {
+export function ShiftWorkerCard({ shift }: { shift: Shift }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { worker, isFavourite } = shift;
   if (worker.displayName === null) return null;
   return (
     <Card>
@@ -31,6 +33,7 @@ export function ShiftWorkerCard({ shift: { worker, isFavourite } }: { shift: Shi
         </Row>
       </Touchable>
       <FavouriteButton workerId={worker.userId} isFavourite={isFavourite} />
+      <OfferSection shift={shift} />
     </Card>
   );
 }
