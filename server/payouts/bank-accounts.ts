@@ -2,6 +2,8 @@ import type { BankAccountInput, MaskedBankAccount } from '@inlay/core/api/bank-a
 import { maskAccountNumber } from '@inlay/core/rules/bank-accounts';
 import { DAY_MS } from '@inlay/core/rules/time';
 import { verifyPassword } from '../accounts/passwords.ts';
+import { sendSecurityNotice } from '../accounts/security-notices.ts';
+import { lockActiveUser } from '../accounts/users.ts';
 import type { AppContext } from '../context.ts';
 import { createFieldError, createNotFoundError } from '../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
@@ -70,6 +72,7 @@ export async function saveBankAccount(
     updatedAt: context.clock.now(),
   };
   await context.db.transaction().execute(async (trx) => {
+    await lockActiveUser(trx, workerId);
     await trx
       .insertInto('bankAccounts')
       .values({ workerId, ...columns })
@@ -81,5 +84,6 @@ export async function saveBankAccount(
       columns.updatedAt,
     );
   });
+  await sendSecurityNotice(context, workerId, 'bank_account_changed');
   return maskBankAccount(details, false);
 }

@@ -29,11 +29,12 @@ interface SearchableEntry extends DirectoryEntry {
   searchKeys: string[];
 }
 
-/** The data romanises kana one by one (`toukiyou`). This folds it and `tokyo` to one spelling. */
+/** Folds usual spellings (`tokyo`, `sapporo`) and the data's (`toukiyou`, `satsuporo`) together. */
 function foldRomaji(text: string): string {
   return text
     .replace(/(SH|CH|J)IY/g, '$1')
     .replace(/IY/g, 'Y')
+    .replace(/TSU(?=[KSTPC])|([KSTP])(?=\1)|T(?=CH)/g, '')
     .replace(/O[OU]/g, 'O')
     .replace(/UU/g, 'U')
     .replace(/M(?=[BMP])/g, 'N');

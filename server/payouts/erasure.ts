@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Actor } from '../accounts/sessions.ts';
 import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
+import { eraseAuditReasons } from '../operator/audit.ts';
 import { lockLedger } from './ledger.ts';
 
 /** Removes anonymised workers' bank details, except those that an unpaid amount still needs. */
@@ -33,6 +34,7 @@ export async function erasePayoutData(trx: Transaction, actor: Actor): Promise<v
     .where('workerId', '=', actor.userId)
     .execute();
   await deleteUnneededDetails(trx, actor.userId);
+  await eraseAuditReasons(trx, actor.userId);
 }
 
 export function eraseSettledBankDetails({ db }: AppContext): Promise<void> {
