@@ -2,6 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import type { AppContext } from './context.ts';
 import { startJobRunner } from './jobs.ts';
 
+const DRAIN_POLL_INTERVAL_MS = 100;
+
 export interface RunningServer {
   url: string;
   /** Finishes the requests and jobs in progress, then closes every database connection. */
@@ -17,7 +19,9 @@ export async function startServer(
   return {
     url,
     async stop() {
-      await app.close();
+      // A keep-alive connection that was busy at the close would otherwise stay open for 72 s.
+      const timer = setInterval(() => app.server.closeIdleConnections(), DRAIN_POLL_INTERVAL_MS);
+      await app.close().finally(() => clearInterval(timer));
       await jobRunner.stop();
       await context.pool.end();
     },
