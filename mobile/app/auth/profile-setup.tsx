@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ClinicForm } from '@/components/profile/ClinicForm';
@@ -8,7 +9,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { useMe } from '@/hooks/useMe';
 import { useSignOut } from '@/hooks/useSignIn';
 
-export function ProfileSetupScreen() {
+export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) {
   const { t } = useTranslation();
   const { role } = useMe().user;
   const signOut = useSignOut();
@@ -23,6 +24,11 @@ export function ProfileSetupScreen() {
           label={t('common.signOut')}
           isLoading={signOut.isPending}
           onPress={signOut.mutate}
+        />
+        <Button
+          variant="text"
+          label={t('account.deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ScrollContent>
     </StackScreen>

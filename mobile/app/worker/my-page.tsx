@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { OfferCard } from '@/components/offers/OfferCard';
+import { EarningsSection } from '@/components/payouts/EarningsSection';
 import { EditableAvatar } from '@/components/profile/EditableAvatar';
 import { ProfileHero } from '@/components/profile/ProfileHero';
 import { RecordCard } from '@/components/profile/RecordCard';
@@ -42,6 +43,7 @@ function ActivitySections({ workerId }: { workerId: string }) {
         />
       </Row>
       <WageSuggestionCard />
+      <EarningsSection />
       <RecordCard record={record} />
       <RecentReviewsCard
         reviews={recentReviews}
