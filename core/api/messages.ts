@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { SHIFT_STATUSES } from '../rules/enums.ts';
 import {
   createPageSchema,
   defineEndpoint,
@@ -28,7 +27,6 @@ export const threadSchema = z.object({
   /** Null for a former user, who can no longer receive messages. */
   counterpartName: z.string().nullable(),
   counterpartPhotoId: z.string().nullable(),
-  shiftStatus: z.enum(SHIFT_STATUSES),
   date: z.string(),
   start: z.string(),
   end: z.string(),

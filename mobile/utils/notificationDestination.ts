@@ -27,7 +27,7 @@ export function getNotificationDestination(
     if ((postingCount ?? 1) > 1) return getTabDestination('Calendar');
     return { name: isWorker ? 'PostingDetail' : 'OwnPosting', params: { postingId } };
   }
-  if (offerId) return getTabDestination(isWorker ? 'MyPage' : 'WorkedShifts');
+  if (offerId) return { name: 'Offers' };
 
   switch (type) {
     case 'payout_paid':

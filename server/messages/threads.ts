@@ -43,7 +43,6 @@ function selectThreadDetails(db: Database, actor: Actor) {
     )
     .select((eb) => [
       'shifts.id',
-      'shifts.status as shiftStatus',
       'postings.date',
       'postings.startTime as start',
       'postings.endTime as end',
