@@ -6,7 +6,7 @@ export const search = defineMessages({
     prefecture: 'Prefecture',
     ownArea: 'My search area',
     date: 'Date',
-    anyDate: 'Any date',
+    anyDate: 'Any',
     minWage: {
       label: 'Minimum hourly wage',
       placeholder: 'Min. wage',
@@ -79,7 +79,7 @@ export const search = defineMessages({
       not_set: '位置が未設定のため、お住まいの{{prefecture}}の募集を表示しています。',
     },
     empty: {
-      title: '条件に合う募集がありません。範囲を広げるか、日付を増やしてください。',
+      title: '条件に合う募集がありません。\n範囲や日付を広げてみてください。',
       changeArea: '探すエリアを変更',
       searchAllDates: 'すべての日付で探す',
       clearFilters: '条件をクリア',

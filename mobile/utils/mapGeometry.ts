@@ -14,8 +14,8 @@ interface Point {
 
 /** About 2 km, so that a single clinic is shown with its surroundings. */
 const MIN_REGION_DELTA = 0.02;
-/** Keeps the outermost pins clear of the map's edges and overlays. */
-const REGION_PADDING_FACTOR = 1.4;
+/** Keeps the outermost pins clear of the map's sides, and of the status text at its top. */
+const PADDING_FACTORS = { lat: 1.8, lng: 1.4 };
 /** The space that one label takes, in dp. */
 const LABEL_SIZE: MapSize = { width: 76, height: 34 };
 
@@ -28,8 +28,8 @@ export function fitRegion({ south, north, west, east }: Bounds): MapRegion {
   return {
     lat: (south + north) / 2,
     lng: (west + east) / 2,
-    latDelta: Math.max((north - south) * REGION_PADDING_FACTOR, MIN_REGION_DELTA),
-    lngDelta: Math.max((east - west) * REGION_PADDING_FACTOR, MIN_REGION_DELTA),
+    latDelta: Math.max((north - south) * PADDING_FACTORS.lat, MIN_REGION_DELTA),
+    lngDelta: Math.max((east - west) * PADDING_FACTORS.lng, MIN_REGION_DELTA),
   };
 }
 

@@ -7,7 +7,6 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconText } from '@/components/IconText';
 import { Row } from '@/components/Layout';
-import { ClinicLocationMap } from '@/components/map/ClinicLocationMap';
 import { PagedList } from '@/components/PagedList';
 import { PostingCard } from '@/components/postings/PostingCard';
 import { Rating } from '@/components/Rating';
@@ -55,7 +54,6 @@ export function ClinicPostingsScreen({ route, navigation }: ScreenProps<'ClinicP
                 {clinic.addressText !== null && (
                   <IconText icon="map-pin" text={clinic.addressText} />
                 )}
-                <ClinicLocationMap clinic={clinic} />
               </Card>
               <ResultsHeading total={firstPage.total} filters={filters} />
             </>

@@ -27,7 +27,7 @@ export function ClinicLocationMap({ clinic }: { clinic: ClinicSummary }) {
           key={`${coordinates.lat},${coordinates.lng}`}
           isFixed
           initialRegion={{ ...coordinates, latDelta: REGION_DELTA, lngDelta: REGION_DELTA }}
-          pins={[{ ...coordinates, id: clinic.id, title: clinic.name, icon: 'plus' }]}
+          pins={[{ ...coordinates, id: clinic.id, title: clinic.name, icon: 'map-pin' }]}
         />
       </View>
     </View>

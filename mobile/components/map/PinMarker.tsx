@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     backgroundColor: colors.brand,
   },
-  badge: { padding: spacing.xs + 2 },
+  badge: { paddingHorizontal: spacing.sm - 1, paddingVertical: spacing.xs + 2 },
   dot: { width: 14, height: 14 },
 });

@@ -1,11 +1,14 @@
 import type { PostingSort } from '@inlay/core/api/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { PostingCard } from '@/components/postings/PostingCard';
-import { PostingSortChips } from '@/components/postings/PostingSortChips';
 import { EmptySearch } from '@/components/search/EmptySearch';
+import { SortButton } from '@/components/search/SortButton';
+import { spacing } from '@/constants/theme';
 import { useSearchResults } from '@/hooks/useSearch';
 import type { SearchFilterState } from '@/hooks/useSearchFilters';
 import { formatNumber } from '@/utils/format';
@@ -30,14 +33,22 @@ export function SearchList({ controls, filterState, sort, onChangeSort }: Search
       header={
         <>
           {controls}
-          {total !== 0 && <PostingSortChips value={sort} onChange={onChangeSort} />}
-          {total !== undefined && total > 0 && (
-            <AppText role="heading" aria-live="polite" bold>
-              {t('search.shiftCount', { count: total, total: formatNumber(total) })}
-            </AppText>
+          {total !== 0 && (
+            <Row style={styles.summary}>
+              {total !== undefined && (
+                <AppText role="heading" aria-live="polite" bold>
+                  {t('search.shiftCount', { count: total, total: formatNumber(total) })}
+                </AppText>
+              )}
+              <SortButton value={sort} onChange={onChangeSort} />
+            </Row>
           )}
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginVertical: -spacing.sm },
+});
