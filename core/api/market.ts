@@ -9,7 +9,10 @@ import { dateField, timeField } from './fields.ts';
 export const marketSchema = z.object({
   /** `workerCount` is null when it is under 5. */
   days: z.array(z.object({ date: z.string(), workerCount: z.number().nullable() })),
-  /** Null when even the nation has fewer than 5 verified workers of the role. */
+  /**
+   * The `matching` median pools the dates that have a count, so a worker weighs once for each date.
+   * Null when even the nation has fewer than 5 verified workers of the role.
+   */
   medianWage: z.object({ yen: z.number(), scope: z.enum(MEDIAN_SCOPES) }).nullable(),
 });
 export type Market = z.output<typeof marketSchema>;

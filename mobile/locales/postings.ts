@@ -18,7 +18,7 @@ export const postings = defineMessages({
     duties: 'Duties',
     dutiesPlaceholder: 'Tasks, what to bring, how to find the entrance',
     expectedPay: 'Expected pay',
-    units: { minutes: 'min', yen: 'yen', people: 'people' },
+    units: { minutes: 'min', yen: 'yen', people: 'staff' },
     aboveDesired: '{{amount}} above your desired wage',
     belowDesired: '{{amount}} below your desired wage',
     atDesired: 'Your desired wage',

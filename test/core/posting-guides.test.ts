@@ -2,6 +2,7 @@ import { createPostingsEndpoint } from '@inlay/core/api/postings';
 import { toFieldErrors, validateInput } from '@inlay/core/errors/field-errors';
 import { getApplicationExpiry, getExpiryReminderTime } from '@inlay/core/rules/applications';
 import { getLegalBreakMinutes, isBreakLegal } from '@inlay/core/rules/breaks';
+import { discloseMedianWage } from '@inlay/core/rules/market';
 import { getMinimumWage } from '@inlay/core/rules/minimum-wages';
 import {
   calculateTotalCost,
@@ -50,6 +51,23 @@ test.each([
 test('every prefecture has a minimum above the lowest wage that can be posted', () => {
   const lowestMinimum = Math.min(...PREFECTURE_CODES.map((code) => getMinimumWage(code).yen));
   expect(lowestMinimum).toBeGreaterThan(WAGE_RANGE.min);
+});
+
+test('the median of a histogram equals the median of its expanded list', () => {
+  const bucket = fc.record({
+    desiredWage: fc.integer(WAGE_RANGE),
+    workerCount: fc.integer({ min: 1, max: 4 }),
+  });
+  fc.assert(
+    fc.property(fc.array(bucket, { minLength: 5 }), (buckets) => {
+      const wages = buckets
+        .flatMap(({ desiredWage, workerCount }) => Array(workerCount).fill(desiredWage))
+        .sort((first, second) => first - second);
+      const middleIndex = Math.floor(wages.length / 2);
+      const expected = Math.round((wages[middleIndex] + wages.at(-middleIndex - 1)) / 2);
+      expect(discloseMedianWage(buckets)).toBe(expected);
+    }),
+  );
 });
 
 test('the total cost rounds each shift down before adding', () => {

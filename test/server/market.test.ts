@@ -105,9 +105,9 @@ describe('the count', () => {
 });
 
 describe('the median', () => {
-  test('counts a worker who is free on several dates once', async () => {
-    await createAvailableWorkers([1500, 1600, 1700]);
-    await createAvailableWorkers([1800, 5000], [{ date: POSTING_DATE }, { date: NEXT_DATE }]);
+  test('is not moved by a date whose count is withheld', async () => {
+    await createAvailableWorkers(FIVE_WAGES);
+    await createAvailableWorkers([9000], [{ date: NEXT_DATE }]);
     expect((await requestMarket([POSTING_DATE, NEXT_DATE])).body.medianWage).toEqual({
       yen: 1700,
       scope: 'matching',

@@ -22,6 +22,8 @@ function PostingDetailView({ postingId }: { postingId: string }) {
   const selection = useOtherDateSelection(postingId);
   const batchApply = useBatchApply();
   const posting = query.data;
+  // One notification covers all the dates of an invitation, so they must be easy to find.
+  const hasOtherInvitations = selection.postings.some(({ isInvited }) => isInvited);
 
   function applyForSelection(postings: PostingDetail[]) {
     batchApply.mutate(postings, {
@@ -62,8 +64,9 @@ function PostingDetailView({ postingId }: { postingId: string }) {
               <AppText bold>{formatName(posting.clinic.name)}</AppText>
               <PostingTags posting={posting} />
             </TermsCard>
+            {hasOtherInvitations && <OtherDatesCard selection={selection} />}
             <ClinicOverview clinic={posting.clinic} distanceKm={posting.distanceKm} />
-            <OtherDatesCard selection={selection} />
+            {!hasOtherInvitations && <OtherDatesCard selection={selection} />}
           </>
         ) : (
           <QueryFallback query={query} />

@@ -8,7 +8,7 @@ export const form = defineMessages({
     dateCount: '{{count}} dates selected',
     dateCount_one: '1 date selected',
     tooManyDates: 'You can post up to {{max}} dates at a time.',
-    showGrid: 'Other dates',
+    showGrid: 'Other',
     changeTerms: 'Change',
     tooSoon: "It's too late to post for {{start}} today. Workers need at least 30 minutes' notice.",
     changeTimes: 'Change to {{range}}',

@@ -110,7 +110,7 @@ export function MarketCard({ form }: { form: PostingFormApi }) {
   const isUnavailable = !query.data && !query.isFetching && (query.isError || query.isPaused);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Column gap="none">
         <AppText bold role="heading">
           {t('postings.market.title')}
@@ -133,7 +133,6 @@ export function MarketCard({ form }: { form: PostingFormApi }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.lg },
   figure: {
     flexGrow: 1,
     flexBasis: '40%',
