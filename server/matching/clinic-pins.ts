@@ -52,9 +52,11 @@ const selectPinSummary = definePreparedQuery(
       ), max_wage desc, clinic_id
       limit ${sql.lit(MAX_PIN_COUNT)}
     ), pin as (
-      select sample.*, (select name from clinics where id = sample.clinic_id) from sample
+      select clinic_id as "clinicId", (select name from clinics where id = clinic_id), lat, lng,
+        posting_count as "postingCount", max_wage as "maxWage"
+      from sample
     )
-    select summary.*, (select json_agg(pin order by max_wage desc, clinic_id) from pin) as pins
+    select summary.*, (select json_agg(pin order by "maxWage" desc, "clinicId") from pin) as pins
     from summary`.compile(db),
 );
 
