@@ -38,7 +38,7 @@ export function getSearchArea(settings: AreaSettings): SearchArea {
   const center = toCoordinates(settings);
   const prefectures = center ? [] : [settings.homePrefecture];
   if (settings.selectedPrefecture !== null) prefectures.push(settings.selectedPrefecture);
-  return { center, radiusKm: settings.radiusKm, prefectures };
+  return { center, radiusKm: settings.radiusKm, prefectures: [...new Set(prefectures)] };
 }
 
 function isInArea(area: SearchArea, posting: MatchablePosting): boolean {

@@ -54,8 +54,9 @@ export function createJobPool(connectionString: string, poolSize: number, logger
   return createGuardedPool({ connectionString, max: poolSize }, logger);
 }
 
-export const camelCasePlugin = new CamelCasePlugin();
-
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [camelCasePlugin] });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
 }

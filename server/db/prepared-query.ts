@@ -1,6 +1,7 @@
 import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
+import type { FieldDef } from 'pg';
 import type { AppContext } from '../context.ts';
-import { camelCasePlugin, type Database } from './connection.ts';
+import type { Database } from './connection.ts';
 
 class Placeholder {
   readonly key: PropertyKey;
@@ -14,6 +15,20 @@ export type GetParameter<Parameters> = <Key extends keyof Parameters>(
   key: Key,
 ) => RawBuilder<Parameters[Key]>;
 
+/** Names a row's values in camel case, as Kysely does. Keys inside JSON values stay as they are. */
+function createRowMapper<Row>(fields: FieldDef[]): (values: unknown[]) => Row {
+  const keys = fields.map(({ name }) =>
+    name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()),
+  );
+  // Copying a template gives every row the same object shape, which V8 reads fastest.
+  const template = Object.fromEntries<unknown>(keys.map((key) => [key, null]));
+  return (values) => {
+    const row = { ...template };
+    keys.forEach((key, index) => (row[key] = values[index]));
+    return row as Row;
+  };
+}
+
 /**
  * Defines a read on a hot path. Kysely compiles it once, and PostgreSQL parses and plans it once
  * for each connection. It runs on the pool, so never call it inside a transaction.
@@ -23,16 +38,14 @@ export function definePreparedQuery<Parameters, Row>(
   compileQuery: (db: Database, getParameter: GetParameter<Parameters>) => CompiledQuery<Row>,
 ) {
   let query: CompiledQuery<Row> | undefined;
+  let mapRow: ((values: unknown[]) => Row) | undefined;
   return async ({ db, pool }: AppContext, parameters: Parameters): Promise<Row[]> => {
     query ??= compileQuery(db, (key) => sql`${new Placeholder(key)}`);
     const values = query.parameters.map((value) =>
       value instanceof Placeholder ? parameters[value.key as keyof Parameters] : value,
     );
-    const { rows } = await pool.query({ name, text: query.sql, values });
-    const result = await camelCasePlugin.transformResult({
-      queryId: query.queryId,
-      result: { rows },
-    });
-    return result.rows as Row[];
+    const { rows, fields } = await pool.query({ name, text: query.sql, values, rowMode: 'array' });
+    mapRow ??= createRowMapper<Row>(fields);
+    return rows.map(mapRow);
   };
 }

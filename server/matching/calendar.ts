@@ -1,40 +1,38 @@
 import type { CalendarDay } from '@inlay/core/api/calendar';
-import { getMonthRange } from '@inlay/core/rules/time';
+import { listMonthDates } from '@inlay/core/rules/time';
 import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
 import { definePreparedQuery, type GetParameter } from '../db/prepared-query.ts';
 import { selectMatchingPostings } from './predicates.ts';
 
-interface MonthParameters {
-  workerId: string;
-  from: string;
-  to: string;
-  now: string;
-}
+type DayTuple = [isMarked: boolean, start: string | null, end: string | null, matchCount: number];
 
-// Marked days are counted. Unmarked days stop at their first match.
-const selectMonth = definePreparedQuery(
-  'select_calendar_month',
-  (db, getParameter: GetParameter<MonthParameters>) => {
+/**
+ * Selects 31 days from `from` as one JSON value, which the driver reads faster than 31 rows.
+ * Marked days are counted. Unmarked days stop at their first match.
+ */
+const selectDays = definePreparedQuery(
+  'select_calendar_days',
+  (db, getParameter: GetParameter<{ workerId: string; from: string; now: string }>) => {
     const matches = selectMatchingPostings(getParameter('now'));
     const from = sql`${getParameter('from')}::date`;
-    const to = sql`${getParameter('to')}::date`;
-    return sql<Omit<CalendarDay, 'count' | 'hasMatches'> & { matchCount: number }>`
-    select day.date, day.available, day.start_time as start, day.end_time as "end",
-      case when day.available
-        then (select count(*)::integer from ${matches} matches)
-        else (exists ${matches})::integer
-      end as match_count
-    from (
-      select ${from} + day_offset as date, marked.date is not null as available, marked.start_time, marked.end_time
-      from generate_series(0, 30) day_offset
-      left join availabilities marked on marked.worker_id = ${getParameter('workerId')}
-        and marked.date between ${from} and ${to}
-        and marked.date = ${from} + day_offset
-    ) day
-    left join worker_profiles area on area.user_id = ${getParameter('workerId')}
-    where day.date <= ${to}
-    order by day.date`.compile(db);
+    return sql<{ days: DayTuple[] }>`
+      select json_agg(json_build_array(
+        day.is_marked, left(day.start_time::text, 5), left(day.end_time::text, 5),
+        case when day.is_marked
+          then (select count(*)::integer from ${matches} matches)
+          else (exists ${matches})::integer
+        end
+      ) order by day.date) as days
+      from (
+        select ${from} + day_offset as date, marked.date is not null as is_marked,
+          marked.start_time, marked.end_time
+        from generate_series(0, 30) day_offset
+        left join availabilities marked on marked.worker_id = ${getParameter('workerId')}
+          and marked.date between ${from} and ${from} + 30
+          and marked.date = ${from} + day_offset
+      ) day
+      left join worker_profiles area on area.user_id = ${getParameter('workerId')}`.compile(db);
   },
 );
 
@@ -43,14 +41,20 @@ export async function getCalendarMonth(
   workerId: string,
   month: string,
 ): Promise<CalendarDay[]> {
-  const rows = await selectMonth(context, {
+  const [row] = await selectDays(context, {
     workerId,
-    ...getMonthRange(month),
+    from: `${month}-01`,
     now: context.clock.now().toISOString(),
   });
-  return rows.map(({ matchCount, ...day }) => ({
-    ...day,
-    count: day.available ? matchCount : 0,
-    hasMatches: matchCount > 0,
-  }));
+  return listMonthDates(month).map((date, index) => {
+    const [available, start, end, matchCount] = row?.days[index] as DayTuple;
+    return {
+      date,
+      start,
+      end,
+      available,
+      count: available ? matchCount : 0,
+      hasMatches: matchCount > 0,
+    };
+  });
 }

@@ -25,7 +25,7 @@ export interface SearchScope {
   now: string;
 }
 
-export type SearchFilters = Omit<SearchQuery, 'sort' | 'cursor' | 'limit'>;
+export type SearchFilters = Omit<SearchQuery, 'matching' | 'sort' | 'cursor' | 'limit'>;
 
 const selectWorkerDay = definePreparedQuery(
   'select_worker_day',
@@ -36,7 +36,7 @@ const selectWorkerDay = definePreparedQuery(
         join.onRef('workerId', '=', 'userId').on('date', '=', getParameter('date')),
       )
       .select(['qualification', 'lat', 'lng', 'radiusKm', 'homePrefecture', 'selectedPrefecture'])
-      .select(['date as markedDate', 'startTime', 'endTime'])
+      .select(['startTime', 'endTime'])
       .where('userId', '=', getParameter('workerId'))
       .compile(),
 );
@@ -87,18 +87,14 @@ export function buildDayScope(worker: WorkerDay, date: string, now: Date): Searc
   };
 }
 
-/** Returns null when nothing can match: `matching` is set and the day is not marked. */
 export async function resolveSearchScope(
   context: AppContext,
   workerId: string,
   filters: SearchFilters,
-): Promise<SearchScope | null> {
+): Promise<SearchScope> {
   const now = context.clock.now();
   const from = filters.date ?? getJapanDate(now);
   const worker = await getWorkerDay(context, workerId, from);
-  const minWage = filters.minWage ?? 0;
-  if (filters.matching)
-    return worker.markedDate ? { ...buildDayScope(worker, from, now), minWage } : null;
   return {
     ...flattenArea(resolveArea(worker, filters)),
     roles: filters.role ? [filters.role] : QUALIFICATIONS,
@@ -106,7 +102,7 @@ export async function resolveSearchScope(
     to: filters.date ?? addDaysToDate(from, MAX_LEAD_DAYS),
     startTime: null,
     endTime: null,
-    minWage,
+    minWage: filters.minWage ?? 0,
     now: now.toISOString(),
   };
 }
@@ -116,12 +112,15 @@ export async function resolveSearchScope(
  * the indexes once for each role and day, which is three times faster than one date range.
  */
 export function buildScopeSource(getParameter: GetParameter<SearchScope>): RawBuilder<unknown> {
-  const from = sql`${getParameter('from')}::date`;
+  // The subqueries hide these values from the planner, so that it reuses one generic plan.
+  const from = sql`(select ${getParameter('from')}::date)`;
+  const roles = sql`(select ${getParameter('roles')}::qualification[])`;
+  const prefectures = sql`(select ${getParameter('prefectures')}::smallint[])`;
   return sql`
     (
-      select unnest(${getParameter('roles')}::qualification[]) as qualification,
+      select unnest(${roles}) as qualification,
         ${getParameter('lat')}::float8 as lat, ${getParameter('lng')}::float8 as lng,
-        ${getParameter('radiusKm')}::float8 as radius_km, ${getParameter('prefectures')}::smallint[] as prefectures
+        ${getParameter('radiusKm')}::float8 as radius_km, ${prefectures} as prefectures
     ) area
     cross join (
       select ${from} + generate_series(0, ${getParameter('to')}::date - ${from}) as date,

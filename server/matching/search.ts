@@ -5,71 +5,100 @@ import { z } from 'zod';
 import type { AppContext } from '../context.ts';
 import { definePreparedQuery, type GetParameter } from '../db/prepared-query.ts';
 import { buildPage, decodeCursor } from '../http/pagination.ts';
-import { listPostingDetails } from '../postings/details.ts';
+import { selectDetailRows, toPostingDetail, type DetailRow } from '../postings/details.ts';
+import { selectMatchingPostings } from './predicates.ts';
 import { buildScopeSource, resolveSearchScope, type SearchScope } from './search-scope.ts';
 
 /** The sort value, the start in epoch seconds, and the posting id. */
 const sortKeySchema = z.tuple([z.number(), z.number(), idField]);
-type SortKey = z.output<typeof sortKeySchema>;
 
-const LOWEST_SORT_KEY: SortKey = [-Infinity, 0, '00000000-0000-0000-0000-000000000000'];
+const LOWEST_SORT_KEY = [-Infinity, 0, '00000000-0000-0000-0000-000000000000'] as const;
 
-interface PageParameters extends SearchScope {
+interface PageParameters {
+  workerId: string;
+  sort: PostingSort;
   lastValue: number;
   lastStart: number;
   lastId: string;
   rowLimit: number;
 }
 
-function definePageQuery(sort: PostingSort, sortValue: RawBuilder<unknown>) {
+type ResultRow = DetailRow & { sortValue: number; startEpoch: number };
+
+/**
+ * Counts the postings in a source and selects one page of them with their details, in one round
+ * trip. An empty page is a single row that has the total and a null id.
+ */
+function definePageQuery<SourceParameters>(
+  name: string,
+  buildSource: (
+    getParameter: GetParameter<PageParameters & SourceParameters>,
+  ) => RawBuilder<unknown>,
+) {
   return definePreparedQuery(
-    `search_postings_by_${sort}`,
-    (db, getParameter: GetParameter<PageParameters>) =>
-      sql<{ total: number; sortKeys: SortKey[] }>`
+    name,
+    (db, getParameter: GetParameter<PageParameters & SourceParameters>) => {
+      const detail = selectDetailRows(db, getParameter('workerId')).where(
+        'postings.id',
+        '=',
+        sql.ref<string>('page.id'),
+      );
+      return sql<{ total: number } & (ResultRow | { id: null })>`
       with results as (
-        select (${sortValue})::float8 as sort_value, date_part('epoch', posting.starts_at) as start_epoch, posting.id
-        from ${buildScopeSource(getParameter)}
+        select posting.id, date_part('epoch', posting.starts_at) as start_epoch,
+          case
+            when ${getParameter('sort')} = 'wage' then -posting.wage
+            when ${getParameter('sort')} = 'start' or area.lat is null then 0
+            else distance_km(area.lat, area.lng, posting.lat, posting.lng)
+          end as sort_value
+        from ${buildSource(getParameter)}
+      ), page as (
+        select * from results
+        where (sort_value, start_epoch, id)
+          > (${getParameter('lastValue')}, ${getParameter('lastStart')}, ${getParameter('lastId')})
+        order by sort_value, start_epoch, id
+        limit (select ${getParameter('rowLimit')}::integer)
       )
-      select (select count(*) from results) as total, to_json(array(
-        select json_build_array(sort_value, start_epoch, id) from (
-          select * from results
-          where (sort_value, start_epoch, id)
-            > (${getParameter('lastValue')}, ${getParameter('lastStart')}, ${getParameter('lastId')})
-          order by sort_value, start_epoch, id
-          limit ${getParameter('rowLimit')}
-        ) page
-      )) as sort_keys`.compile(db),
+      select totals.total, page.sort_value, page.start_epoch, detail.*
+      from (select count(*) as total from results) totals
+      left join (page cross join lateral ${detail} detail) on true
+      order by page.sort_value, page.start_epoch, page.id`.compile(db);
+    },
   );
 }
 
-const PAGE_QUERIES = {
-  distance: definePageQuery(
-    'distance',
-    sql`distance_km(area.lat, area.lng, posting.lat, posting.lng)`,
-  ),
-  wage: definePageQuery('wage', sql`-posting.wage`),
-  start: definePageQuery('start', sql`0`),
-};
+const selectSearchPage = definePageQuery<SearchScope>('select_search_page', buildScopeSource);
+
+const selectDayPage = definePageQuery<{ date: string; minWage: number; now: string }>(
+  'select_day_page',
+  (getParameter) => sql`
+    worker_profiles area
+    cross join availabilities day
+    cross join lateral ${selectMatchingPostings(getParameter('now'))} posting
+    where area.user_id = ${getParameter('workerId')}
+      and day.worker_id = area.user_id and day.date = ${getParameter('date')}
+      and posting.wage >= ${getParameter('minWage')}`,
+);
 
 export async function searchPostings(context: AppContext, workerId: string, query: SearchQuery) {
+  const { cursor, limit, sort, date, minWage = 0 } = query;
+  const now = context.clock.now();
   const [lastValue, lastStart, lastId] =
-    query.cursor === undefined ? LOWEST_SORT_KEY : decodeCursor(sortKeySchema, query.cursor);
-  const scope = await resolveSearchScope(context, workerId, query);
-  if (!scope) return { items: [], nextCursor: null, total: 0 };
+    cursor === undefined ? LOWEST_SORT_KEY : decodeCursor(sortKeySchema, cursor);
+  const pageParameters = { workerId, sort, lastValue, lastStart, lastId, rowLimit: limit + 1 };
+  const rows =
+    query.matching && date
+      ? await selectDayPage(context, { date, minWage, now: now.toISOString(), ...pageParameters })
+      : await selectSearchPage(context, {
+          ...(await resolveSearchScope(context, workerId, query)),
+          ...pageParameters,
+        });
 
-  const sort = query.sort === 'distance' && scope.lat === null ? 'start' : query.sort;
-  const [result] = await PAGE_QUERIES[sort](context, {
-    ...scope,
-    lastValue,
-    lastStart,
-    lastId,
-    rowLimit: query.limit + 1,
-  });
-  const page = buildPage(result?.sortKeys ?? [], query.limit, (sortKey) => sortKey);
-  const postingIds = page.items.map(([, , postingId]) => postingId);
+  const resultRows = rows.filter((row) => row.id !== null);
+  const page = buildPage(resultRows, limit, (row) => [row.sortValue, row.startEpoch, row.id]);
   return {
-    ...page,
-    items: await listPostingDetails(context, workerId, postingIds),
-    total: result?.total ?? 0,
+    items: page.items.map((row) => toPostingDetail(row, now)),
+    nextCursor: page.nextCursor,
+    total: rows[0]?.total ?? 0,
   };
 }

@@ -13,7 +13,7 @@ import { formatPrefecture } from '@/utils/format';
 
 function formatArea(settings: AreaSettings): string {
   const { center, radiusKm, prefectures } = getSearchArea(settings);
-  const prefectureNames = [...new Set(prefectures)].map(formatPrefecture);
+  const prefectureNames = prefectures.map(formatPrefecture);
   return (
     center ? [t('calendar.area.within', { radiusKm }), ...prefectureNames] : prefectureNames
   ).join(' + ');

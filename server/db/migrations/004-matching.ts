@@ -23,8 +23,10 @@ language sql immutable parallel safe as $$
   )))
 $$;
 
+-- "lat is not null" keeps the planner from choosing this index for the prefecture branch.
 create index postings_by_location on postings (role, date, lat, lng)
-  include (starts_at, start_time, end_time, id, clinic_id, wage, prefecture) where status = 'open';
+  include (starts_at, start_time, end_time, id, clinic_id, wage, prefecture)
+  where status = 'open' and lat is not null;
 create index postings_by_prefecture on postings (prefecture, role, date)
   include (lat, lng, starts_at, start_time, end_time, id, clinic_id, wage) where status = 'open';
 
