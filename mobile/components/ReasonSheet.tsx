@@ -1,5 +1,6 @@
 import { reasonField } from '@inlay/core/api/fields';
 import { MAX_REASON_LENGTH } from '@inlay/core/rules/postings';
+import { useStore } from '@tanstack/react-form';
 import type { PropsWithChildren } from 'react';
 import { z } from 'zod';
 import { Sheet } from '@/components/Sheet';
@@ -34,8 +35,9 @@ export function ReasonSheet({
       onClose();
     },
   });
+  const hasUnsavedInput = useStore(form.store, (state) => !state.isDefaultValue);
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} hasUnsavedInput={hasUnsavedInput} onClose={onClose}>
       {children}
       <form.AppField name="reason">
         {(field) => <field.Text multiline label={fieldLabel} characterLimit={MAX_REASON_LENGTH} />}

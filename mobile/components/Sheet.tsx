@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type PropsWithChildren } from 'react';
+import { createContext, useEffect, useEffectEvent, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { colors, radii, spacing } from '@/constants/theme';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 
 export const InsideSheetContext = createContext(false);
 
@@ -23,12 +24,18 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[props.style, styles.backdrop]}
+      opacity={1}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={t('common.cancel')}
       accessibilityHint=""
     />
   );
+}
+
+function InertBackdrop({ style }: BottomSheetBackdropProps) {
+  return <View style={[StyleSheet.absoluteFill, style, styles.backdrop]} />;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
@@ -41,6 +48,8 @@ function SheetHandle() {
 
 interface SheetProps {
   title: string;
+  /** Makes the sheet ask before it closes, and ignore swipes and backdrop taps. */
+  hasUnsavedInput?: boolean;
   onClose(): void;
 }
 
@@ -48,15 +57,26 @@ interface SheetProps {
  * A bottom sheet that is open for as long as it is mounted. Its content renders at the app's root,
  * outside any context that the screen provides.
  */
-export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({
+  title,
+  hasUnsavedInput = false,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
+  async function requestClose() {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+  }
+  const handleBackPress = useEffectEvent(requestClose);
+
   useEffect(() => modalRef.current?.present(), []);
+  // Subscribed once: Android calls the latest listener first, which must be the top sheet's.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
+      void handleBackPress();
       return true;
     });
     return () => subscription.remove();
@@ -71,7 +91,8 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.xxxl}
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!hasUnsavedInput}
+      backdropComponent={hasUnsavedInput ? InertBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={onClose}
@@ -88,7 +109,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
             <AppText variant="title" role="heading">
               {title}
             </AppText>
-            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+            <IconButton icon="x" label={t('common.close')} onPress={requestClose} />
           </Row>
           <InsideSheetContext value>{children}</InsideSheetContext>
         </Column>
@@ -98,6 +119,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.card,
     borderTopLeftRadius: radii.sheet,

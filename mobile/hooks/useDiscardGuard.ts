@@ -1,21 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useStore, type AnyFormApi } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { requestConfirmation } from '@/store/confirmation';
+
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    icon: 'edit-3',
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    isDestructive: true,
+  });
+}
 
 /** Asks before the user leaves the screen while `hasUnsavedInput` is true. */
 export function useDiscardGuard(hasUnsavedInput: boolean): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'edit-3',
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 }
 

@@ -56,7 +56,7 @@ export const calendar = defineMessages({
     },
     area: {
       title: 'Search area',
-      within: 'Within {{radiusKm}} km',
+      within: '{{radiusKm}} km',
       radius: 'Radius',
       location: 'Your location',
       locationSet: 'Location set. Clinics never see it.',
@@ -68,7 +68,7 @@ export const calendar = defineMessages({
     },
   },
   ja: {
-    views: { month: '月', day: '日' },
+    views: { month: '月表示', day: '日表示' },
     previous: { month: '前の月', week: '前の週' },
     next: { month: '次の月', week: '次の週' },
     instructions: '働ける日をタップしてください。曜日をタップすると、まとめて登録できます。',

@@ -24,7 +24,7 @@ interface DayCellProps {
 }
 
 function getNumberColor(date: string, today: string, isSelected: boolean): ColorName {
-  if (date === today) return 'brand';
+  if (date === today) return isSelected ? 'brand' : 'onBrand';
   if (isSelected) return 'onBrand';
   return date < today ? 'hint' : getDateColor(date);
 }
@@ -52,7 +52,12 @@ export const DayCell = memo(function DayCell({
       style={styles.target}
     >
       <View style={[styles.cell, isMarked && styles.marked, isSelected && styles.selected]}>
-        <View style={[styles.number, date === today && styles.today]}>
+        <View
+          style={[
+            styles.number,
+            date === today && (isSelected ? styles.selectedToday : styles.today),
+          ]}
+        >
           <AppText
             variant="label"
             bold={!isPast}
@@ -120,7 +125,8 @@ const styles = StyleSheet.create({
   marked: { backgroundColor: colors.brandTintStrong },
   selected: { backgroundColor: colors.brand },
   number: { minWidth: 28, alignItems: 'center', borderRadius: radii.pill },
-  today: { backgroundColor: colors.money },
+  today: { backgroundColor: colors.brand },
+  selectedToday: { backgroundColor: colors.card },
   count: {
     minWidth: 24,
     maxWidth: '100%',
@@ -129,5 +135,5 @@ const styles = StyleSheet.create({
     paddingVertical: 1,
     borderRadius: radii.pill,
   },
-  positiveCount: { backgroundColor: colors.card },
+  positiveCount: { backgroundColor: colors.money },
 });

@@ -32,6 +32,7 @@ const DEFAULT_ANSWERS = {
   'GET /me/schedule': { entries: [] },
   'GET /me/applied-postings': buildPage(),
   'GET /me/applicants': buildPage(),
+  'GET /me/actionable-shifts': buildPage(),
   'GET /me/postings': buildPage(),
   'GET /postings': buildPage(),
   'GET /shifts': buildPage(),
