@@ -10,7 +10,7 @@ import {
 import { createRandom } from '../random.ts';
 import { TEST_LOGINS } from '../test-logins.ts';
 import { PREFECTURE_CAPITALS, TOKYO_WARDS } from './cities.ts';
-import { insertSampleClinic, insertSampleWorker } from './market.ts';
+import { insertSampleClinic, insertSampleHygienist } from './market.ts';
 
 export interface SampleAccounts {
   /** The verified test logins. */
@@ -42,7 +42,9 @@ export async function insertSampleAccounts(context: BuilderContext): Promise<Sam
   for (const ward of TOKYO_WARDS) {
     for (let index = 0; index < ACCOUNTS_PER_WARD; index++) {
       otherClinics.push(await insertSampleClinic(context, random, ward, 14));
-      otherHygienists.push(await insertSampleWorker(context, random, ward, 'hygienist'));
+      otherHygienists.push(
+        await insertSampleHygienist(context, random, ward, otherHygienists.length),
+      );
     }
   }
 

@@ -41,7 +41,7 @@ const FAMILY_NAMES = [
   '星川',
   '夏目',
 ];
-const GIVEN_NAMES = ['結衣', '美緒', '陽菜', '奈々', '千尋', '真帆', '悠', '拓真', '涼子', '葵'];
+const GIVEN_NAMES = ['結衣', '美緒', '陽菜', '奈々', '千尋', '真帆', '悠', '拓真', '涼子'];
 
 // Repeated entries weight the choice.
 const ROLES: Qualification[] = [
@@ -92,6 +92,11 @@ const WORK_PERIODS = [
 
 const POSTING_WINDOW_DAYS = 45;
 
+/** The list lengths are coprime, so the first 90 names are distinct. */
+function getSampleName(index: number): string {
+  return `${FAMILY_NAMES[index % FAMILY_NAMES.length]} ${GIVEN_NAMES[index % GIVEN_NAMES.length]}`;
+}
+
 function pickLocation(random: Random, city: City) {
   const addOffset = (degrees: number) =>
     Number((degrees + random.pickDecimal(-0.012, 0.012)).toFixed(5));
@@ -133,16 +138,15 @@ export async function insertSampleClinic(
   return clinic;
 }
 
-export async function insertSampleWorker(
+export async function insertSampleHygienist(
   context: BuilderContext,
   random: Random,
   city: City,
-  qualification: Qualification,
+  workerIndex: number,
 ): Promise<Account> {
   const worker = await insertWorker(context, {
-    displayName: `${random.pickItem(FAMILY_NAMES)} ${random.pickItem(GIVEN_NAMES)}`,
-    qualification,
-    desiredWage: BASE_WAGES[qualification] + random.pickInteger(0, 10) * 50,
+    displayName: getSampleName(workerIndex),
+    desiredWage: BASE_WAGES.hygienist + random.pickInteger(0, 10) * 50,
     homePrefecture: city.prefecture,
     radiusKm: random.pickItem([10, 15, 20]),
     ...pickLocation(random, city),
