@@ -31,11 +31,8 @@ const selectPinSummary = definePreparedQuery(
       select posting.clinic_id, min(posting.lat) as lat, min(posting.lng) as lng,
         count(*) as posting_count, max(posting.wage) as max_wage
       from ${buildScopeSource(getParameter)}
-      -- Range conditions here would divert the prefecture scan to the location index.
-      where point(posting.lng, posting.lat) <@ box(
-        point(${getParameter('west')}, ${getParameter('south')}),
-        point(${getParameter('east')}, ${getParameter('north')})
-      )
+      where posting.lat between ${getParameter('south')} and ${getParameter('north')}
+        and posting.lng between ${getParameter('west')} and ${getParameter('east')}
       group by posting.clinic_id
     ), summary as (
       select count(*) as clinic_count, sum(posting_count)::integer as posting_count,
