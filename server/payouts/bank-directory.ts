@@ -2,10 +2,10 @@ import type { DirectoryEntry, DirectoryQuery } from '@inlay/core/api/bank-accoun
 import type { Page } from '@inlay/core/api/endpoint';
 import { toZenginText } from '@inlay/core/input/zengin-text';
 import { JAPAN_POST_BANK_CODE } from '@inlay/core/rules/bank-accounts';
-import type { ZenginBank, ZenginEntry } from 'zengin-code';
 import { z } from 'zod';
 import { createNotFoundError } from '../http/api-error.ts';
 import { buildPage, decodeCursor } from '../http/pagination.ts';
+import { loadBanks, type ZenginEntry } from './zengin-data.ts';
 
 /** Institutions with a lower code are banks, whose names the data gives without 銀行. */
 const FIRST_COOPERATIVE_CODE = '1000';
@@ -63,11 +63,6 @@ function listSearchKeys({ code, name, kana, roma }: ZenginEntry): string[] {
   return [code, name, kana, roma, ...aliases].map(toSearchKey);
 }
 
-/** Imported on first use, because the data is 5 MB of JavaScript that few requests need. */
-async function loadBanks(): Promise<Record<string, ZenginBank>> {
-  return (await import('zengin-code')).default;
-}
-
 /** Returns the bank and its branch. Either is undefined if its code is not in the directory. */
 export async function findBranch(bankCode: string, branchCode: string) {
   const bank = (await loadBanks())[bankCode];
@@ -99,6 +94,7 @@ function compareEntries(first: DirectoryEntry, second: DirectoryEntry): number {
 }
 
 let searchableBanks: SearchableEntry[] | undefined;
+const searchableBranches: Record<string, SearchableEntry[]> = {};
 
 export async function searchBanks(query: DirectoryQuery): Promise<Page<DirectoryEntry>> {
   searchableBanks ??= Object.values(await loadBanks())
@@ -113,8 +109,8 @@ export async function searchBranches(
 ): Promise<Page<DirectoryEntry>> {
   const bank = (await loadBanks())[bankCode];
   if (!bank) throw createNotFoundError('Bank', bankCode);
-  const branches = Object.values(bank.branches)
+  searchableBranches[bankCode] ??= Object.values(bank.branches)
     .map((branch) => ({ ...toBranchEntry(branch), searchKeys: listSearchKeys(branch) }))
     .sort(compareEntries);
-  return searchEntries(branches, query);
+  return searchEntries(searchableBranches[bankCode], query);
 }

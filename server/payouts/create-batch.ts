@@ -38,7 +38,12 @@ export interface BatchResult {
   omissions: (WorkerContact & { amount: number; reason: OmissionReason })[];
 }
 
-interface PlannedTransfer extends Transfer {
+interface Destination {
+  details: BankDetails;
+  encryptedDetails: Buffer;
+}
+
+interface PlannedTransfer extends Transfer, Destination {
   workerId: string;
   items: { shiftId: string; amount: number }[];
 }
@@ -97,12 +102,17 @@ async function lockUnbatchedItems(trx: Transaction) {
 async function resolveDestination(
   settings: Settings,
   { workerId, encryptedDetails, hasBounced }: OwedWorker,
-): Promise<BankDetails | OmissionReason> {
+): Promise<Destination | OmissionReason> {
   if (!encryptedDetails) return 'no_bank_account';
   if (hasBounced) return 'bounced';
   const details = decryptBankDetails(settings, workerId, encryptedDetails);
   const { bank, branch } = await findBranch(details.bank.code, details.branch.code);
-  return bank && branch ? { ...details, bank, branch } : 'unknown_branch';
+  if (!bank || !branch) return 'unknown_branch';
+  if (bank.kana === details.bank.kana && branch.kana === details.branch.kana) {
+    return { details, encryptedDetails };
+  }
+  const renamed = { ...details, bank, branch };
+  return { details: renamed, encryptedDetails: encryptBankDetails(settings, workerId, renamed) };
 }
 
 async function planTransfers(trx: Transaction, settings: Settings, excludedWorkerIds: string[]) {
@@ -121,7 +131,7 @@ async function planTransfers(trx: Transaction, settings: Settings, excludedWorke
     if (typeof destination === 'string') {
       omissions.push({ workerId, workerName, workerPhone, amount, reason: destination });
     } else {
-      transfers.push({ workerId, items, amount, details: destination });
+      transfers.push({ workerId, items, amount, ...destination });
     }
   }
   return { transfers, omissions };
@@ -129,19 +139,15 @@ async function planTransfers(trx: Transaction, settings: Settings, excludedWorke
 
 async function insertTransfers(
   trx: Transaction,
-  settings: Settings,
   batchNumber: number,
   transfers: PlannedTransfer[],
 ): Promise<void> {
-  const encryptedDetails = transfers.map(({ workerId, details }) =>
-    encryptBankDetails(settings, workerId, details),
-  );
   await sql`
     insert into payout_transfers (batch_number, state, worker_id, amount, encrypted_details)
     select ${batchNumber}, 'open', * from unnest(
       ${transfers.map((transfer) => transfer.workerId)}::uuid[],
       ${transfers.map((transfer) => transfer.amount)}::integer[],
-      ${encryptedDetails}::bytea[]
+      ${transfers.map((transfer) => transfer.encryptedDetails)}::bytea[]
     )
   `.execute(trx);
   const items = transfers.flatMap(({ workerId, items }) =>
@@ -183,7 +189,7 @@ export function createBatch(
       })
       .returning('number')
       .executeTakeFirstOrThrow();
-    await insertTransfers(trx, context.settings, number, transfers);
+    await insertTransfers(trx, number, transfers);
 
     const totalAmount = sumAmounts(transfers);
     await recordAuditEntry(trx, {

@@ -24,6 +24,15 @@ function replaceBankAccount(worker) {
   });
 }
 
+/** Stores the account as if it had been saved under an earlier version of the directory. */
+async function storeOutdatedBranch(worker, branchChanges) {
+  const details = await resolveBankDetails(SAMPLE_BANK_ACCOUNT);
+  const outdatedDetails = { ...details, branch: { ...details.branch, ...branchChanges } };
+  await server.runSql('update bank_accounts set encrypted_details = $1', [
+    encryptBankDetails(server.context.settings, worker.userId, outdatedDetails),
+  ]);
+}
+
 describe('payouts create', () => {
   test("writes one transfer for all of a worker's shifts", async () => {
     const { worker } = await createOwedShift(server, {
@@ -91,11 +100,7 @@ describe('payouts create', () => {
 
   test('leaves out a worker whose branch has closed', async () => {
     const { worker } = await createOwedShift(server);
-    const details = await resolveBankDetails(SAMPLE_BANK_ACCOUNT);
-    details.branch.code = '000';
-    await server.runSql('update bank_accounts set encrypted_details = $1', [
-      encryptBankDetails(server.context.settings, worker.userId, details),
-    ]);
+    await storeOutdatedBranch(worker, { code: '000' });
 
     const { amounts, output } = await createBatch();
 
@@ -153,6 +158,17 @@ describe('an existing batch', () => {
 
     await runCommand('payouts export １ --out again.txt');
 
+    expect(readFileSync(getPath('again.txt'))).toEqual(readFileSync(path));
+  });
+
+  test('keeps the current name of a renamed branch', async () => {
+    const { worker } = await createOwedShift(server);
+    await storeOutdatedBranch(worker, { kana: 'ｴﾄﾞ' });
+    const { path, file } = await createBatch();
+
+    await runCommand('payouts export 1 --out again.txt');
+
+    expect(file.transfers).toMatchObject([{ branchName: 'ﾄｳｷﾖｳ' }]);
     expect(readFileSync(getPath('again.txt'))).toEqual(readFileSync(path));
   });
 
