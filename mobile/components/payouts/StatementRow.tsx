@@ -32,15 +32,15 @@ export function StatementRow({ line, viewerRole }: { line: StatementLine; viewer
           <StatusTag label={t(`common.qualifications.${line.role}`)} />
         )}
       </Row>
-      <Column gap="none">
+      <Column gap="xs">
         <AppText bold numberOfLines={2}>
           {formatName(viewerRole === 'worker' ? line.clinicName : line.workerName)}
         </AppText>
-        <Row wrap justify="space-between">
+        <Row wrap gap="xs">
           <AppText variant="caption" color="secondary">
             {formatWage(line.wage)} × {formatDuration(line.workedMinutes)}
           </AppText>
-          <AppText variant="title" color="brand">
+          <AppText variant="title" color="brand" style={styles.amount}>
             {formatYen(line.amount)}
           </AppText>
         </Row>
@@ -56,4 +56,5 @@ export function StatementRow({ line, viewerRole }: { line: StatementLine; viewer
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.lg, borderRadius: radii.control },
+  amount: { marginLeft: 'auto' },
 });
