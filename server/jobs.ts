@@ -49,13 +49,13 @@ export async function unlockAbandonedJobs({ pool }: AppContext): Promise<void> {
 
 /** Bulk work has runners of its own, so that it never occupies the slots of a message or booking. */
 function listRunnerOptions(context: AppContext): RunnerOptions[] {
-  const { run_sweeps, announce_postings, send_bulk_pushes, ...otherTasks } =
+  const { run_sweeps, announce_postings, send_posting_summaries, send_bulk_pushes, ...otherTasks } =
     createTaskList(context);
   return [
     { taskList: otherTasks, concurrency: 6, parsedCronItems: [] },
     { taskList: { send_bulk_pushes }, concurrency: 3, parsedCronItems: [] },
     {
-      taskList: { run_sweeps, announce_postings },
+      taskList: { run_sweeps, announce_postings, send_posting_summaries },
       concurrency: 2,
       crontab: '* * * * * run_sweeps ?max=2&priority=-1',
     },

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
-import { buildAreaCondition } from './area-condition.ts';
+import { selectAreaWorkerIds } from '../matching/area-workers.ts';
 import type { ChangedPosting, LiveServer } from './types.ts';
 
 const BATCH_INTERVAL_MS = 500;
@@ -15,13 +15,10 @@ async function refreshNearbyWorkers(
     .filter((session) => session.role === 'worker')
     .map((session) => session.userId);
   if (connectedWorkerIds.length === 0) return;
-  const postingRows = sql`json_populate_recordset(null::postings, ${JSON.stringify(postings)})`;
-  const workers = await db
-    .selectFrom('workerProfiles as area')
-    .select('area.userId')
-    .where(sql<boolean>`area.user_id = any(${connectedWorkerIds})`)
-    .where(buildAreaCondition(postingRows))
-    .execute();
+  const { rows: workers } = await selectAreaWorkerIds(
+    sql`json_populate_recordset(null::postings, ${JSON.stringify(postings)})`,
+    sql`(select * from worker_profiles where user_id = any(${connectedWorkerIds}))`,
+  ).execute(db);
   for (const { userId } of workers) io.local.to(userId).emit('refresh', 'postings');
 }
 

@@ -2,30 +2,22 @@ import { isUrgentPosting, isWithinQuietHours } from '@inlay/core/rules/posting-n
 import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
-import { buildAreaCondition } from '../live/area-condition.ts';
+import { selectAreaWorkerIds } from '../matching/area-workers.ts';
 import {
-  buildNoticeCondition,
-  buildRecentNoticeCondition,
   insertPostingNotices,
   listWorkerIds,
-  lockPostingNotices,
-  NOTICE_COLUMNS,
+  listWorkerMatches,
+  queueNextBatch,
+  runNoticeTransaction,
   startSummaryInterval,
-  type PostingNotice,
 } from './posting-notices.ts';
 
 const MAX_POSTINGS_PER_BATCH = 100;
 
 interface AnnouncementBatch {
-  postingIds: string[];
-  urgentPostingIds: string[];
   sequence: number;
-}
-
-interface WorkerMatch extends PostingNotice {
-  urgentCount: number;
-  /** The worker had a notice within the summary interval, or has a summary pending. */
-  isThrottled: boolean;
+  postingCount: number;
+  hasUrgentPosting: boolean;
 }
 
 async function claimBatch(trx: Transaction, now: Date): Promise<AnnouncementBatch | null> {
@@ -52,43 +44,21 @@ async function claimBatch(trx: Transaction, now: Date): Promise<AnnouncementBatc
     .set({ sequence, isUrgent: sql`posting_id = any(${urgentPostingIds})` })
     .where('postingId', 'in', postingIds)
     .execute();
-  return { postingIds, urgentPostingIds, sequence };
-}
-
-async function listWorkerMatches(
-  trx: Transaction,
-  { postingIds, urgentPostingIds }: AnnouncementBatch,
-  now: Date,
-): Promise<WorkerMatch[]> {
-  // Workers are narrowed by area once for each location, not once for each date. A worker with a
-  // summary pending needs no work unless a posting is urgent: the summary counts the others.
-  const { rows } = await sql<WorkerMatch>`
-    with batch as materialized (select * from postings where id = any(${postingIds})),
-    locations as materialized (
-      select distinct on (role, prefecture, lat, lng) * from batch where status = 'open'
-    ),
-    candidates as materialized (
-      select
-        area.user_id, area.qualification, area.lat, area.lng, area.radius_km, area.prefectures,
-        state.held_from_sequence is not null or ${buildRecentNoticeCondition(now)} as is_throttled
-      from worker_profiles area
-      left join posting_notice_states state on state.worker_id = area.user_id
-      where ${buildAreaCondition(sql`locations`)}
-        and (state.held_from_sequence is null or ${urgentPostingIds.length > 0})
-    )
-    select
-      ${NOTICE_COLUMNS},
-      count(*) filter (where posting.id = any(${urgentPostingIds})) as urgent_count,
-      area.is_throttled
-    from candidates area
-    join availabilities day on day.worker_id = area.user_id
-    join batch posting on ${buildNoticeCondition(now)}
-    group by area.user_id, area.is_throttled`.execute(trx);
-  return rows;
+  return { sequence, postingCount: postings.length, hasUrgentPosting: urgentPostingIds.length > 0 };
 }
 
 async function announceBatch(trx: Transaction, batch: AnnouncementBatch, now: Date): Promise<void> {
-  const matches = await listWorkerMatches(trx, batch, now);
+  const matches = await listWorkerMatches(
+    trx,
+    {
+      announcementCondition: sql`announcement.sequence = ${batch.sequence}`,
+      // A pending summary will count these postings, so its worker needs only the urgent ones.
+      workerCondition: sql`
+        profile.user_id in ${selectAreaWorkerIds(sql`announced_postings`)}
+        and (state.held_from_sequence is null or ${batch.hasUrgentPosting})`,
+    },
+    now,
+  );
   const isQuiet = isWithinQuietHours(now);
   const firstNotices = matches.filter((match) => !isQuiet && !match.isThrottled);
   const throttledMatches = matches.filter((match) => isQuiet || match.isThrottled);
@@ -107,16 +77,13 @@ async function announceBatch(trx: Transaction, batch: AnnouncementBatch, now: Da
 }
 
 /** Notifies the workers who match each new posting, or holds the posting for their next summary. */
-export async function announcePostings({ db, clock }: AppContext): Promise<void> {
-  let postingCount: number;
-  do {
-    postingCount = await db.transaction().execute(async (trx) => {
-      await lockPostingNotices(trx);
-      const now = clock.now();
-      const batch = await claimBatch(trx, now);
-      if (!batch) return 0;
-      await announceBatch(trx, batch, now);
-      return batch.postingIds.length;
-    });
-  } while (postingCount === MAX_POSTINGS_PER_BATCH);
+export function announcePostings(context: AppContext): Promise<void> {
+  return runNoticeTransaction(context, async (trx, now) => {
+    const batch = await claimBatch(trx, now);
+    if (!batch) return;
+    await announceBatch(trx, batch, now);
+    if (batch.postingCount === MAX_POSTINGS_PER_BATCH) {
+      await queueNextBatch(trx, 'announce_postings');
+    }
+  });
 }

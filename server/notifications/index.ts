@@ -42,11 +42,12 @@ export const notificationsFeature: Feature = {
       registerDevice(context.db, session, body),
     ),
   ],
-  // Triggers on `notifications` and `postings` queue these jobs.
+  // Triggers on `notifications` and `postings` queue the pushes and announcements.
   tasks: {
     send_pushes: (context, job) => sendPushes(context, 'send_pushes', job as PushJob),
     send_bulk_pushes: (context, job) => sendPushes(context, 'send_bulk_pushes', job as PushJob),
     announce_postings: announcePostings,
+    send_posting_summaries: sendPostingSummaries,
   },
   sweeps: [sendPostingSummaries, deleteSummarizedAnnouncements, deleteOldNotifications],
   configureApp: addLiveUpdates,

@@ -94,8 +94,8 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, Text>
     ja: ['レビューが届きました'],
   },
   review_hidden: {
-    en: ['Inlay support has hidden a review', 'It no longer counts towards the rating.'],
-    ja: ['運営がレビューを非表示にしました', 'このレビューは評価に含まれません。'],
+    en: ['Inlay support has hidden your review', 'It no longer counts towards the rating.'],
+    ja: ['投稿したレビューを運営が非表示にしました', 'このレビューは評価に含まれません。'],
   },
   offer_received: {
     en: ['You have an offer of direct employment'],

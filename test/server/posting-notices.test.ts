@@ -1,5 +1,6 @@
 import { isWithinQuietHours } from '@inlay/core/rules/posting-notices';
 import { HOUR_MS, listMonthDates, MINUTE_MS } from '@inlay/core/rules/time';
+import { insertPosting } from '@inlay/dev/builders/bookings';
 import { loadSampleData } from '@inlay/dev/sample-data/index';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
@@ -124,6 +125,35 @@ test('concurrent sweeps send one summary', async () => {
   await Promise.all([server.runSweeps(), server.runSweeps()]);
 
   expect(await collectPushes(server)).toHaveLength(1);
+});
+
+test('summaries continue past the first batch of workers', async () => {
+  await server.runSql(`
+    with new_users as (
+      insert into users (role, phone, password_hash, created_at)
+      select 'worker', '+8170' || (10000000 + number), '', now() from generate_series(1, 1200) number
+      returning id
+    ), profiles as (
+      insert into worker_profiles (user_id, qualification, desired_wage, home_prefecture, radius_km)
+      select id, 'hygienist', 1800, 13, 10 from new_users
+    )
+    insert into availabilities (worker_id, date) select id, '${POSTING_DATE}' from new_users`);
+  await postAt('06:00');
+
+  await sweepAt('07:00');
+
+  expect(await server.runSql('select from notifications')).toHaveLength(1201);
+});
+
+test('postings past the first batch are announced', async () => {
+  const { db, clock } = server.context;
+  await db.transaction().execute(async (trx) => {
+    for (let index = 0; index < 103; index++) await insertPosting({ db: trx, clock }, clinic);
+  });
+
+  const pushes = [...(await collectPushes(server)), ...(await sweepAt('10:00'))];
+
+  expect(listPostingCounts(pushes)).toEqual([100, 3]);
 });
 
 test('a posting made at 22:00 waits until 07:00', async () => {
