@@ -49,12 +49,18 @@ function prependMessage(pages: Page<Message>[], message: Message): Page<Message>
 export function useMessages(shiftId: string) {
   const query = useInfiniteQuery(getMessagesQueryOptions(shiftId));
   const pages = query.data?.pages ?? [];
-  // A message whose response was lost is in both places.
   const unsentMessages = useUnsentStore((state) => state.messages).filter(
-    ({ id, threadShiftId }) => threadShiftId === shiftId && !containsMessage(pages, id),
+    ({ threadShiftId }) => threadShiftId === shiftId,
   );
+
+  // The server can list a message whose response was lost.
+  const deliveredId = unsentMessages.find(({ id }) => containsMessage(pages, id))?.id;
+  useEffect(() => {
+    if (deliveredId) removeUnsentMessage(deliveredId);
+  }, [deliveredId]);
+
   const messages: (Message | UnsentMessage)[] = [
-    ...unsentMessages,
+    ...unsentMessages.filter(({ id }) => !containsMessage(pages, id)),
     ...pages.flatMap((page) => page.items),
   ];
   return { query, messages };

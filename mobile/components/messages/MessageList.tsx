@@ -69,7 +69,7 @@ export function MessageList({ thread }: { thread: Thread }) {
       renderItem={({ item: message, index }) => {
         const isOwn = message.senderUserId === user.id;
         return (
-          <Column>
+          <Column style={styles.row}>
             {!isSameJapanDate(message.sentAt, messages[index + 1]?.sentAt) && (
               <Row justify="center" style={styles.daySeparator}>
                 <StatusTag label={formatPastDay(message.sentAt, today)} />
@@ -91,7 +91,9 @@ export function MessageList({ thread }: { thread: Thread }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  // The list adds up the heights of its rows, and would not count a `gap` between them.
+  row: { paddingVertical: spacing.xs },
   emptyContent: { flexGrow: 1, justifyContent: 'center' },
   daySeparator: { paddingVertical: spacing.sm },
 });
