@@ -201,3 +201,17 @@ test('My shifts and a shift open from a cold start with the server unreachable',
   await selectTab(page, 'Completed');
   await expect(getText(page, '¥6,000')).toBeVisible();
 });
+
+test('a shift that ends while the app is open is listed first when Worked shifts is opened', async ({
+  server,
+  openApp,
+}) => {
+  const { clinic } = await createBooking(server);
+  const page = await openShiftsTab(openApp, clinic);
+  await expect(getText(page, 'No worked shifts yet')).toBeVisible();
+  await selectTab(page, 'Postings');
+  server.setTime('2027-02-12T13:00:00+09:00');
+  await selectTab(page, 'Worked shifts');
+
+  await expect(getButton(page, 'Confirm completion')).toBeVisible();
+});

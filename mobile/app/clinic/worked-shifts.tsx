@@ -1,6 +1,6 @@
 import type { Shift } from '@inlay/core/api/shifts';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
@@ -38,12 +38,15 @@ export function WorkedShiftsScreen() {
   const actionableQuery = useActionableShifts();
   const actionableCount = useActionableShiftCount();
   const [selectedView, setSelectedView] = useState<ShiftView | null>(null);
-  // Moves on once nothing is left to do. A later arrival adds a badge but does not switch back.
-  if (!selectedView && actionableQuery.data && actionableCount === 0) setSelectedView('finished');
-  const view = selectedView ?? 'actionable';
+  const defaultView = actionableQuery.data && actionableCount === 0 ? 'finished' : 'actionable';
+  const view = selectedView ?? defaultView;
   const listQuery = useShifts(view === 'upcoming' ? 'upcoming' : 'finished');
   const query = view === 'actionable' ? actionableQuery : listQuery;
   const listedShifts = listQuery.data?.pages.flatMap((page) => page.items) ?? [];
+
+  // A shift becomes actionable when its end passes, and no live update announces that.
+  const { refetch: refetchActionable } = actionableQuery;
+  useFocusEffect(useCallback(() => void refetchActionable(), [refetchActionable]));
 
   return (
     <TabScreen dataUpdatedAt={query.dataUpdatedAt}>

@@ -52,6 +52,7 @@ function ShiftSections({ shift }: { shift: Shift }) {
       {actions.includes('complete') && (
         <Card title={t('shifts.hoursTitle')}>
           <ConfirmationPanel shift={shift} />
+          <NoShowButton shift={shift} />
         </Card>
       )}
       <ChangeRequestCard shift={shift} />
@@ -59,14 +60,13 @@ function ShiftSections({ shift }: { shift: Shift }) {
       {!hasReturnedChange(shift) && <EditShiftButton shift={shift} variant="secondary" />}
       <ShiftReviewSection shift={shift} />
       <MessageButton shift={shift} />
+      <CancelShiftButton shift={shift} />
+      {!hasDiscrepancy(shift) && <ObjectionButton shift={shift} variant="text" />}
       {role === 'worker' ? (
         <ClinicOverview clinic={shift.clinic} />
       ) : (
         <ShiftWorkerCard shift={shift} />
       )}
-      {!hasDiscrepancy(shift) && <ObjectionButton shift={shift} variant="text" />}
-      <NoShowButton shift={shift} />
-      <CancelShiftButton shift={shift} />
     </>
   );
 }

@@ -54,7 +54,7 @@ function ChangeRequestRow({ shift }: { shift: Shift }) {
       icon="edit-2"
       tone="error"
       title={t('shifts.change.received')}
-      subtitle={`${formatDate(shift.date)} · ${formatName(shift.clinic.name)}`}
+      subtitle={`${formatDate(shift.date)}\n${formatName(shift.clinic.name)}`}
       onPress={() => navigation.navigate('ChangeRequest', { shiftId: shift.id })}
     />
   );

@@ -1,6 +1,7 @@
 import type { Shift } from '@inlay/core/api/shifts';
+import { getWorkedMinutes } from '@inlay/core/rules/pay';
 import { canReviewShift } from '@inlay/core/rules/reviews';
-import { getConfirmedHours } from '@inlay/core/rules/shift-outcomes';
+import { getConfirmedHours, toWorkPeriod } from '@inlay/core/rules/shift-outcomes';
 import { hasOpenObjection, hasReturnedChange } from '@inlay/core/rules/shifts';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
@@ -14,7 +15,6 @@ import { Column, Row } from '@/components/Layout';
 import { FavouriteButton } from '@/components/profile/FavouriteButton';
 import { ReturnedChangePanel } from '@/components/shifts/ChangeRequestCard';
 import { ConfirmationPanel } from '@/components/shifts/ConfirmationPanel';
-import { formatHours } from '@/components/shifts/formatHours';
 import { QuotedNote } from '@/components/shifts/QuotedNote';
 import { EditShiftButton } from '@/components/shifts/ShiftButtons';
 import { ShiftHeading } from '@/components/shifts/ShiftHeading';
@@ -23,14 +23,14 @@ import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import { useShiftActions } from '@/hooks/useShiftActions';
 import { useNow } from '@/store/clock';
-import { formatYen } from '@/utils/format';
+import { formatDuration, formatYen } from '@/utils/format';
 
 function FeedbackButtons({ shift: { id, worker, isFavourite } }: { shift: Shift }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (worker.displayName === null) return null;
   return (
-    <Column>
+    <>
       <Button
         isCompact
         needsConnection
@@ -41,7 +41,7 @@ function FeedbackButtons({ shift: { id, worker, isFavourite } }: { shift: Shift 
         }
       />
       <FavouriteButton workerId={worker.userId} isFavourite={isFavourite} />
-    </Column>
+    </>
   );
 }
 
@@ -70,7 +70,9 @@ export function ClinicShiftCard({ shift, children }: PropsWithChildren<{ shift: 
         {confirmedHours && (
           <DetailRow
             isEmphasized
-            label={formatHours(confirmedHours)}
+            label={t('shifts.workedFor', {
+              duration: formatDuration(getWorkedMinutes(toWorkPeriod(confirmedHours))),
+            })}
             value={formatYen(shift.pay ?? 0)}
           />
         )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
 import { Column } from '@/components/Layout';
-import { formatHours } from '@/components/shifts/formatHours';
+import { HoursRows } from '@/components/shifts/HoursRows';
 import { useCompleteShift } from '@/hooks/useShifts';
 import { formatYen } from '@/utils/format';
 
@@ -22,7 +22,7 @@ export function ConfirmationPanel({ shift }: { shift: Shift }) {
     return <Button isCompact icon="check" label={t('shifts.confirm.title')} onPress={openForm} />;
   return (
     <Column>
-      <DetailRow label={t('shifts.reportedHours')} value={formatHours(hourReport)} />
+      <HoursRows label={t('shifts.reportedHours')} hours={hourReport} />
       <DetailRow
         isEmphasized
         label={t('shifts.pay')}

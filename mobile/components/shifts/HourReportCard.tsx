@@ -2,8 +2,7 @@ import type { Shift } from '@inlay/core/api/shifts';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
-import { formatHours } from '@/components/shifts/formatHours';
+import { HoursRows } from '@/components/shifts/HoursRows';
 import { ReportHoursButton } from '@/components/shifts/ShiftButtons';
 
 export function HourReportCard({ shift }: { shift: Shift }) {
@@ -11,9 +10,7 @@ export function HourReportCard({ shift }: { shift: Shift }) {
   const { hourReport } = shift;
   return (
     <Card title={t('shifts.hoursTitle')}>
-      {hourReport && (
-        <DetailRow label={t('shifts.reportedHours')} value={formatHours(hourReport)} />
-      )}
+      {hourReport && <HoursRows label={t('shifts.reportedHours')} hours={hourReport} />}
       <AppText variant="label" color="secondary">
         {t(hourReport ? 'shifts.report.waiting' : 'shifts.report.hint')}
       </AppText>

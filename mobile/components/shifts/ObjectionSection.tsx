@@ -7,10 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
 import { Notice } from '@/components/Notice';
 import { ReasonSheet } from '@/components/ReasonSheet';
-import { formatHours } from '@/components/shifts/formatHours';
+import { HoursRows } from '@/components/shifts/HoursRows';
 import { QuotedNote } from '@/components/shifts/QuotedNote';
 import { useMe } from '@/hooks/useMe';
 import { useShiftActions } from '@/hooks/useShiftActions';
@@ -73,7 +72,7 @@ function DiscrepancyCard({ shift }: { shift: Shift }) {
             : t(`shifts.objection.shortfall.${baseline}`, shortfall)
         }
       />
-      <DetailRow label={t(`shifts.${baseline}`)} value={formatHours(expectedHours)} />
+      <HoursRows label={t(`shifts.${baseline}`)} hours={expectedHours} />
       <ObjectionButton shift={shift} variant="secondary" />
     </Card>
   );
@@ -89,9 +88,7 @@ export function ObjectionSection({ shift }: { shift: Shift }) {
   return (
     <Card title={t('shifts.objection.title')}>
       <QuotedNote label={t(`shifts.noteAuthor.${role}`)} text={shift.objectionNote} />
-      {shift.hourReport && (
-        <DetailRow label={t('shifts.reportedHours')} value={formatHours(shift.hourReport)} />
-      )}
+      {shift.hourReport && <HoursRows label={t('shifts.reportedHours')} hours={shift.hourReport} />}
       <AppText variant="label" color="secondary">
         {t(hasOpenObjection(shift) ? `shifts.objection.open.${role}` : 'shifts.objection.resolved')}
       </AppText>

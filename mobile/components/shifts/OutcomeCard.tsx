@@ -10,7 +10,7 @@ import { AppText } from '@/components/AppText';
 import { Card, Divider } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { Column } from '@/components/Layout';
-import { formatBreak } from '@/components/shifts/formatHours';
+import { formatBreak } from '@/components/shifts/formatBreak';
 import { PayBreakdown } from '@/components/shifts/PayBreakdown';
 import { QuotedNote } from '@/components/shifts/QuotedNote';
 import { formatDate, formatInstant, formatTimeRange, formatYen } from '@/utils/format';

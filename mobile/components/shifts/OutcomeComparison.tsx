@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { formatBreak } from '@/components/shifts/formatHours';
+import { formatBreak } from '@/components/shifts/formatBreak';
 import { colors, radii, spacing, tones } from '@/constants/theme';
 import { useNow } from '@/store/clock';
 import { formatTimeRange, formatYen } from '@/utils/format';

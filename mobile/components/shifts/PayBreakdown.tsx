@@ -12,6 +12,7 @@ export function PayBreakdown({ wage, hours }: { wage: number; hours: ActualHours
   const { t } = useTranslation();
   const period = toWorkPeriod(hours);
   const minutes = getWorkedMinutes(period);
+  const isRounded = (wage * minutes) % 60 !== 0;
   return (
     <>
       <DetailRow label={t('shifts.timeWorked')} value={formatDuration(minutes)} />
@@ -24,7 +25,10 @@ export function PayBreakdown({ wage, hours }: { wage: number; hours: ActualHours
           value={formatYen(calculatePay(wage, period))}
         />
         <AppText variant="caption" color="secondary" align="right">
-          {t('shifts.payFormula', { wage: formatYen(wage), minutes })}
+          {t(isRounded ? 'shifts.roundedPayFormula' : 'shifts.payFormula', {
+            wage: formatYen(wage),
+            minutes,
+          })}
         </AppText>
       </Column>
     </>

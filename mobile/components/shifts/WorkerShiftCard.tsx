@@ -2,7 +2,7 @@ import type { Shift } from '@inlay/core/api/shifts';
 import { calculatePay } from '@inlay/core/rules/pay';
 import { canReviewShift, getReviewDaysLeft } from '@inlay/core/rules/reviews';
 import { getConfirmedHours, toWorkPeriod } from '@inlay/core/rules/shift-outcomes';
-import { getExpectedHours, hasPendingChange } from '@inlay/core/rules/shifts';
+import { getExpectedHours, getShortfallMinutes, hasPendingChange } from '@inlay/core/rules/shifts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +14,7 @@ import { PayoutTag, ShiftTags } from '@/components/shifts/ShiftTags';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useShiftActions } from '@/hooks/useShiftActions';
 import { useNow } from '@/store/clock';
-import { formatDate, formatName, formatTimeRange, formatYen } from '@/utils/format';
+import { formatDate, formatDuration, formatName, formatTimeRange, formatYen } from '@/utils/format';
 
 function DateTile({ date }: { date: string }) {
   return (
@@ -68,6 +68,11 @@ export function WorkerShiftCard({ shift }: { shift: Shift }) {
       return <NextStep icon="edit-2" label={t('shifts.change.review')} />;
     if (actions.includes('reportHours') && !shift.hourReport)
       return <NextStep icon="clock" label={t('shifts.report.title')} />;
+    const shortfallMinutes = shift.hourReport ? getShortfallMinutes(shift) : 0;
+    if (actions.includes('raiseObjection') && shortfallMinutes > 0) {
+      const duration = formatDuration(shortfallMinutes);
+      return <NextStep icon="flag" label={t('shifts.shortfallPrompt', { duration })} />;
+    }
     if (!canReviewShift(shift, now)) return null;
     return (
       <NextStep
