@@ -5,6 +5,7 @@ import {
   getExpiryReminderTime,
   isRevivable,
 } from '@inlay/core/rules/applications';
+import { assertNotSuspended, lockActiveUser } from '../accounts/users.ts';
 import type { AppContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import { queueNotifications } from '../notifications/queue.ts';
@@ -22,6 +23,7 @@ export function applyForPosting(
   { postingId, revision }: ParsedInput<typeof applyEndpoint>['body'],
 ): Promise<Application> {
   return db.transaction().execute(async (trx) => {
+    assertNotSuspended(await lockActiveUser(trx, workerId));
     const locks = await lockBooking(trx, { workerId, postingId });
     const { posting } = locks;
     const now = clock.now();

@@ -4,8 +4,8 @@ import { ApiError, createNotFoundError } from '../http/api-error.ts';
 import { POSTING_COLUMNS } from '../postings/columns.ts';
 
 // A transaction that changes a booking takes its row locks in this order, skipping those it does
-// not need: worker, clinic, posting, then all affected applications in one statement ordered by id.
-// Any other order can deadlock. The posting's lock also guards its shifts.
+// not need: the caller's user, worker, clinic, posting, then all affected applications in one
+// statement ordered by id. Any other order can deadlock. The posting's lock also guards its shifts.
 
 export const APPLICATION_COLUMNS = [
   'applications.id',

@@ -3,6 +3,7 @@ import type { ParsedInput } from '@inlay/core/api/endpoint';
 import type { createPostingsEndpoint, Posting } from '@inlay/core/api/postings';
 import { getPostingStatusAt } from '@inlay/core/rules/postings';
 import { DAY_MS } from '@inlay/core/rules/time';
+import { assertNotSuspended, lockActiveUser } from '../accounts/users.ts';
 import { filterEligibleInvitees, insertInvitations } from '../bookings/invitations.ts';
 import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
@@ -59,6 +60,7 @@ export function createPostings(
     .digest();
 
   return db.transaction().execute(async (trx) => {
+    assertNotSuspended(await lockActiveUser(trx, ownerUserId));
     // The lock serializes retries, and keeps the clinic's location fixed while it is copied.
     const clinic = await lockOwnClinic(trx, ownerUserId);
     const now = clock.now();

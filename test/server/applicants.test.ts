@@ -1,3 +1,5 @@
+import { applyForPosting } from '@inlay/server/bookings/apply';
+import { createPostings } from '@inlay/server/postings/create';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
 
@@ -127,6 +129,24 @@ describe("a clinic's other dates", () => {
       false,
       false,
     ]);
+  });
+});
+
+describe('a request that was authenticated just before a suspension', () => {
+  beforeEach(async () => {
+    await server.runSql('update users set suspended_at = created_at');
+  });
+
+  test('cannot apply', async () => {
+    await expect(
+      applyForPosting(server.context, worker.userId, { postingId: posting.id }),
+    ).rejects.toMatchObject({ code: 'account_suspended' });
+  });
+
+  test('cannot post', async () => {
+    await expect(
+      createPostings(server.context, clinic.userId, { ...posting, dates: [posting.date] }),
+    ).rejects.toMatchObject({ code: 'account_suspended' });
   });
 });
 
