@@ -34,19 +34,19 @@ export const offers = defineMessages({
       accept: {
         label: 'Accept',
         title: 'Accept this offer?',
-        message: 'We’ll tell the clinic. You then agree the contract with them directly.',
+        message: "We'll tell the clinic. You then agree the contract with them directly.",
         done: 'Offer accepted. You can arrange the details in Messages.',
       },
       decline: {
         label: 'Decline',
         title: 'Decline this offer?',
-        message: 'We’ll tell the clinic. You can still apply for its shifts.',
+        message: "We'll tell the clinic. You can still apply for its shifts.",
         done: 'Offer declined.',
       },
       withdraw: {
         label: 'Withdraw',
         title: 'Withdraw this offer?',
-        message: 'We’ll let them know. You can send a new offer later.',
+        message: "We'll let them know. You can send a new offer later.",
         done: 'Offer withdrawn.',
       },
     },

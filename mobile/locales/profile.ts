@@ -31,8 +31,8 @@ export const profile = defineMessages({
     atYourClinic: 'At your clinic',
     record: {
       title: 'Work record',
-      completed: 'Completed shifts',
-      lateCancellations: 'Late cancellations',
+      completed: 'Shifts worked',
+      lateCancellations: 'Cancelled late',
       noShows: 'No-shows',
       times: '{{count}}',
       hint: 'A cancellation is late when it is made less than 24 hours before the start.',
@@ -83,11 +83,11 @@ export const profile = defineMessages({
     reverification: {
       title: 'This needs a new check',
       qualification:
-        'You’ll need to send a document for the new qualification, and can’t apply until we approve it. Your waiting applications will be withdrawn.',
+        "You'll need to send a document for the new qualification, and can't apply until we approve it. Your waiting applications will be withdrawn.",
       document:
-        'If anything has changed, you can’t apply or be accepted until we approve it. Your booked shifts stand.',
+        "If anything has changed, you can't apply or be accepted until we approve it. Your booked shifts stand.",
       clinic:
-        'We check a new name, address or location. Until we approve it, you can’t post shifts or accept applicants. Booked shifts stand.',
+        "We check a new name, address or location. Until we approve it, you can't post shifts or accept applicants. Booked shifts stand.",
       confirm: 'Continue',
     },
   },
@@ -115,8 +115,8 @@ export const profile = defineMessages({
     workerTitle: 'プロフィール',
     desiredWageShort: '希望時給',
     rating: '評価',
-    views: '閲覧数（30日間）',
-    favouriteCount: 'お気に入り累計',
+    views: '閲覧数\n過去30日間',
+    favouriteCount: 'お気に入り\n累計',
     atYourClinic: '当院での実績',
     record: {
       title: '勤務実績',

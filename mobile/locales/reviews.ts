@@ -23,7 +23,7 @@ export const reviews = defineMessages({
     daysLeft_one: '1 day left',
     prompt: {
       worker: 'Thank the clinic, and help others know what working there is like.',
-      clinic: 'Say thank you. A good review helps this person’s wage to rise.',
+      clinic: "Say thank you. A good review helps this person's wage to rise.",
     },
     hidden: 'Inlay has hidden this review. Only you can see it.',
     write: 'Write a review',
@@ -38,9 +38,9 @@ export const reviews = defineMessages({
     },
     audience: {
       worker:
-        'Anyone on Inlay can read it, with your name. It can’t be edited later. Leave out patients’ details.',
+        "Anyone on Inlay can read it, with your name. It can't be edited later. Leave out patients' details.",
       clinic:
-        'This person and the clinics they apply to can read it. It can’t be edited later. Leave out patients’ details.',
+        "This person and the clinics they apply to can read it. It can't be edited later. Leave out patients' details.",
     },
     post: 'Post review',
     posted: 'Thank you. Your review is posted.',

@@ -12,12 +12,13 @@ export const verification = defineMessages({
     },
     titles: {
       not_sent: 'Get verified to apply',
-      pending: 'We’re checking your details',
+      pending: "We're checking your details",
       rejected: 'Please send it again',
-      approved: 'You’re verified',
+      approved: "You're verified",
     },
     blocked: {
-      worker: 'You can apply once we approve your document. The calendar and search work already.',
+      worker:
+        'You can apply once we approve your document. Meanwhile, you can use the calendar and search.',
       clinic: 'You can post shifts and accept applicants once we approve your clinic.',
     },
     allowed: {
@@ -45,11 +46,11 @@ export const verification = defineMessages({
     },
     chooseImage: 'Choose an image',
     replaceImage: 'Choose another image',
-    accessDenied: 'Photo access is off. Allow it in your phone’s settings to choose the image.',
+    accessDenied: "Photo access is off. Allow it in your phone's settings to choose the image.",
     openSettings: 'Open settings',
-    privacy: 'Only you and Inlay’s staff can see these. Clinics never do.',
+    privacy: "Only you and Inlay's staff can see these. Clinics never do.",
     submit: 'Send for verification',
-    sent: 'Sent. We’ll let you know the result.',
+    sent: "Sent. We'll let you know the result.",
     correctClinic: 'Correct the details',
     resubmitClinic: 'Send again unchanged',
   },

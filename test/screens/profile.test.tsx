@@ -125,7 +125,7 @@ describe('a change that needs a new check', () => {
     await pressButton('Edit clinic details');
     await enterText('Clinic name', 'Aoba Dental');
     await pressButton('Save');
-    expect(screen.getByText(/can’t post shifts or accept applicants/)).toBeOnTheScreen();
+    expect(screen.getByText(/can't post shifts or accept applicants/)).toBeOnTheScreen();
     expect(api.listRequests('PUT /me/clinic')).toEqual([]);
 
     await pressButton('Continue');

@@ -29,6 +29,7 @@ test("My Page and the worker's screens", async ({ server, openApp, t }) => {
   await captureScreen(page, 'my-page-end');
 
   await pressButton(page, t('offers.actions.accept.label'));
+  await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'offer-accept');
   await pressButton(page, t('common.goBack'));
 
@@ -44,6 +45,7 @@ test("My Page and the worker's screens", async ({ server, openApp, t }) => {
   await captureScreen(page, 'edit-profile');
   await selectOption(page, t('common.qualifications.dentist'));
   await pressButton(page, t('common.save'));
+  await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'qualification-warning');
 });
 
@@ -93,6 +95,7 @@ test("the clinic's profile, favourites and offers", async ({ server, openApp, t 
   await captureScreen(page, 'clinic-profile');
 
   await pressButton(page, t('profile.clinicPhotos.remove', { position: 1 }));
+  await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'clinic-photo-remove');
   await pressButton(page, t('common.goBack'));
 

@@ -85,11 +85,7 @@ export function ClinicProfileScreen() {
           subtitle={t('offers.historyHint.clinic')}
           onPress={() => navigation.navigate('Offers')}
         />
-        <ListRow
-          icon="file-text"
-          title={t('payouts.statement.title')}
-          onPress={() => navigation.navigate('Statement')}
-        />
+
         <Card title={t('profile.address')}>
           <AppText selectable variant="label">
             {formatPrefecture(clinic.prefecture)} {clinic.addressText}

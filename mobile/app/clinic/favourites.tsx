@@ -23,9 +23,14 @@ function FavouriteCard({ worker }: { worker: WorkerSummary }) {
         <Column fill gap="none">
           <AppText bold>{formatName(worker.displayName)}</AppText>
           <AppText variant="caption" color="secondary">
-            {t(`common.qualifications.${worker.qualification}`)} · {formatWage(worker.desiredWage)}
+            {t(`common.qualifications.${worker.qualification}`)}
           </AppText>
-          <Rating {...worker} />
+          <Row wrap gap="none" justify="space-between">
+            <Rating {...worker} />
+            <AppText variant="caption" bold color="brand">
+              {formatWage(worker.desiredWage)}
+            </AppText>
+          </Row>
         </Column>
         <Icon name="chevron-right" color="hint" />
       </Row>

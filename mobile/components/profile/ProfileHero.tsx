@@ -8,6 +8,8 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { formatYen } from '@/utils/format';
 
 export const HERO_AVATAR_SIZE = 68;
+/** A longer name is set in smaller type. */
+const MAX_HEADING_LENGTH = 10;
 
 interface RatingProps {
   ratingAvg: number;
@@ -59,7 +61,12 @@ export function ProfileHero({ name, avatar, tags, rating, desiredWage }: Profile
       <Row gap="lg">
         <Column style={styles.avatarRing}>{avatar}</Column>
         <Column fill>
-          <AppText role="heading" variant="heading" color="onBrand">
+          <AppText
+            role="heading"
+            bold
+            variant={name.length > MAX_HEADING_LENGTH ? 'body' : 'heading'}
+            color="onBrand"
+          >
             {name}
           </AppText>
           <Row wrap>{tags}</Row>
