@@ -55,7 +55,6 @@ export function setVerification(
   result: VerificationResult,
 ) {
   return runOperatorTransaction(context, async (trx) => {
-    await trx.selectFrom('users').select('id').where('id', 'in', userIds).forKeyShare().execute();
     const accounts = [];
     for (const userId of userIds) {
       const update =

@@ -37,7 +37,6 @@ interface TransferScope {
   workerIds: string[];
 }
 
-/** Call it before `adjustPaidAmounts`: its foreign key locks users, which must precede shifts. */
 async function notifyWorkers(
   trx: Transaction,
   { batchNumber, workerIds }: TransferScope,

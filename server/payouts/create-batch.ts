@@ -61,8 +61,7 @@ function assertValidTransferDate(transferDate: string, today: string): void {
   }
 }
 
-/** The lock on users precedes the locks on shifts, as it does in an account's deletion. */
-function lockOwedWorkers(trx: Transaction) {
+function listOwedWorkers(trx: Transaction) {
   const workerIds = trx
     .selectFrom('shifts')
     .select('workerId')
@@ -75,11 +74,10 @@ function lockOwedWorkers(trx: Transaction) {
     .select(['encryptedDetails', 'hasBounced'])
     .where('users.id', 'in', workerIds)
     .orderBy('users.id')
-    .forKeyShare('users')
     .execute();
 }
 
-type OwedWorker = Awaited<ReturnType<typeof lockOwedWorkers>>[number];
+type OwedWorker = Awaited<ReturnType<typeof listOwedWorkers>>[number];
 
 /** Returns each worker's owed yen that no open batch holds, by shift. */
 async function lockUnbatchedItems(trx: Transaction) {
@@ -116,8 +114,8 @@ async function resolveDestination(
 }
 
 async function planTransfers(trx: Transaction, settings: Settings, excludedWorkerIds: string[]) {
-  const workers = await lockOwedWorkers(trx);
   const itemsByWorkerId = await lockUnbatchedItems(trx);
+  const workers = await listOwedWorkers(trx);
   const transfers: PlannedTransfer[] = [];
   const omissions: BatchResult['omissions'] = [];
   for (const worker of workers) {

@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../db/connection.ts';
 
-/**
- * Serialises every change to batches, transfers and items. It precedes all row locks, which follow
- * in the order users, then shifts by id.
- */
+/** Serialises every change to batches. Take it before the shifts' row locks, which go in id order. */
 export async function lockLedger(trx: Transaction): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('inlay_ledger'))`.execute(trx);
 }
