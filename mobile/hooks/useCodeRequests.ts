@@ -1,3 +1,4 @@
+import { CODE_RESEND_SECONDS } from '@inlay/core/rules/credentials';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestEmailCode } from '@/services/account.service';
 import { requestCode, requestRecoveryCode } from '@/services/signIn.service';
@@ -33,7 +34,9 @@ function useCodeRequest<Body, Response>(
         return sentCode;
       } catch (error) {
         const earlierCode = queryClient.getQueryData<Response & SentCode>(cacheKey);
-        if (earlierCode && hasErrorCode(error, 'resend_too_soon')) return earlierCode;
+        const isRecent =
+          earlierCode && Date.now() - earlierCode.sentAtMs < CODE_RESEND_SECONDS * 1000;
+        if (isRecent && hasErrorCode(error, 'resend_too_soon')) return earlierCode;
         throw error;
       }
     },

@@ -25,9 +25,9 @@ export const deletion = defineMessages({
       immediate: {
         title: 'Right away',
         worker:
-          'You are signed out everywhere, and your open applications and offers end. Your name shows as "Former user".',
+          'You are signed out everywhere, and your open applications and offers end. Your name shows as “Former user”.',
         clinic:
-          'You are signed out everywhere, and your open postings and offers end. Your clinic shows as "Former user".',
+          'You are signed out everywhere, and your open postings and offers end. Your clinic shows as “Former user”.',
       },
       erased: {
         title: 'Within 30 days',

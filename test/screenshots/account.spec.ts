@@ -20,6 +20,7 @@ test('settings', async ({ server, openApp, t }) => {
   await page.context().setOffline(true);
   await getText(page, t('common.offline.actionDisabled')).waitFor();
   await pressButton(page, t('common.signOut'));
+  await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'settings-sign-out-offline');
 });
 
@@ -34,7 +35,18 @@ test('security', async ({ server, openApp, t }) => {
   await captureScreen(page, 'security-remove-email');
   await pressButton(page, t('common.back'));
   await pressButton(page, t('account.otherPhones.signOut'));
+  await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'security-other-phones');
+});
+
+test('security fails to load', async ({ server, openApp, t }) => {
+  const page = await openApp(await server.createWorker());
+  await page.route('**/me/security', (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } }),
+  );
+  await openSettings({ page, t }, 'account.security.title');
+  await getButton(page, t('common.retry')).waitFor();
+  await captureScreen(page, 'security-error');
 });
 
 test('phone change', async ({ server, openApp, t }) => {
@@ -104,6 +116,7 @@ test('deletion with owed pay', async ({ server, openApp, t }) => {
   await pressButton(page, t('common.back'));
   await pressRow(page, t('account.deletion.title'));
   await pressButton(page, t('account.deletion.submit'));
+  await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'deletion-confirm');
 });
 

@@ -1,6 +1,5 @@
 import { requestEmailCodeEndpoint, verifyEmailEndpoint } from '@inlay/core/api/account';
 import type { ParsedInput } from '@inlay/core/api/endpoint';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepCard } from '@/components/account/StepCard';
@@ -9,10 +8,10 @@ import { Button } from '@/components/Button';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { useVerifyEmail } from '@/hooks/useAccount';
+import { useCloseWithToast } from '@/hooks/useCloseWithToast';
 import { useRequestEmailCode, type SentCode } from '@/hooks/useCodeRequests';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showToast } from '@/store/toast';
 
 type EmailRequest = ParsedInput<typeof requestEmailCodeEndpoint>['body'];
 
@@ -65,15 +64,14 @@ function AddressStep({ onSendCode }: StepProps) {
 
 function CodeStep({ request, sentCode, onSendCode }: StepProps & PendingChange) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeWithToast = useCloseWithToast();
   const verifyEmail = useVerifyEmail();
   const form = useSchemaForm({
     defaultValues: { code: '' },
     schema: verifyEmailEndpoint.body,
     async onSubmit(values) {
       await verifyEmail.mutateAsync(values);
-      showToast({ message: t('account.email.done') });
-      navigation.goBack();
+      closeWithToast(t('account.email.done'));
     },
   });
 

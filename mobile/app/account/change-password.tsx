@@ -1,6 +1,5 @@
 import { passwordChangeSchema } from '@inlay/core/api/account';
 import { formatPhone } from '@inlay/core/input/phone';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepCard } from '@/components/account/StepCard';
@@ -10,11 +9,11 @@ import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { useChangePassword } from '@/hooks/useAccount';
+import { useCloseWithToast } from '@/hooks/useCloseWithToast';
 import { useRequestSmsCode, type SmsChallenge } from '@/hooks/useCodeRequests';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMe } from '@/hooks/useMe';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showToast } from '@/store/toast';
 import { getErrorMessage } from '@/utils/requestError';
 
 const CODE_REQUEST = { purpose: 'change_password' } as const;
@@ -53,7 +52,7 @@ function PasswordStep({
   onCodeSent,
 }: StepProps & { challenge: SmsChallenge }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeWithToast = useCloseWithToast();
   const requestCode = useRequestSmsCode();
   const changePassword = useChangePassword();
   const form = useSchemaForm({
@@ -61,8 +60,7 @@ function PasswordStep({
     schema: passwordChangeSchema,
     async onSubmit(values) {
       await changePassword.mutateAsync({ ...values, challengeId: challenge.challengeId });
-      showToast({ message: t('account.password.done') });
-      navigation.goBack();
+      closeWithToast(t('account.password.done'));
     },
   });
   useFormDiscardGuard(form);

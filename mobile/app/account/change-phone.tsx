@@ -1,7 +1,6 @@
 import { phoneChangeSchema } from '@inlay/core/api/account';
 import { phoneSchema } from '@inlay/core/api/auth';
 import { formatPhone } from '@inlay/core/input/phone';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepCard } from '@/components/account/StepCard';
@@ -11,11 +10,11 @@ import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { useChangePhone } from '@/hooks/useAccount';
+import { useCloseWithToast } from '@/hooks/useCloseWithToast';
 import { useRequestSmsCode, type SmsChallenge } from '@/hooks/useCodeRequests';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMe } from '@/hooks/useMe';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showToast } from '@/store/toast';
 
 interface PendingChange {
   phone: string;
@@ -62,15 +61,14 @@ function NumberStep({ onSendCode }: StepProps) {
 
 function ConfirmationStep({ phone, challenge, onSendCode }: StepProps & PendingChange) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeWithToast = useCloseWithToast();
   const changePhone = useChangePhone();
   const form = useSchemaForm({
     defaultValues: { code: '', currentPassword: '' },
     schema: phoneChangeSchema,
     async onSubmit(values) {
       await changePhone.mutateAsync({ ...values, challengeId: challenge.challengeId });
-      showToast({ message: t('account.phone.done') });
-      navigation.goBack();
+      closeWithToast(t('account.phone.done'));
     },
   });
   useFormDiscardGuard(form);

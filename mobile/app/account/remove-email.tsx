@@ -6,19 +6,19 @@ import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { useRemoveEmail } from '@/hooks/useAccount';
+import { useCloseWithToast } from '@/hooks/useCloseWithToast';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showToast } from '@/store/toast';
 
-export function RemoveEmailScreen({ navigation, route }: ScreenProps<'RemoveEmail'>) {
+export function RemoveEmailScreen({ route }: ScreenProps<'RemoveEmail'>) {
   const { t } = useTranslation();
+  const closeWithToast = useCloseWithToast();
   const removeEmail = useRemoveEmail();
   const form = useSchemaForm({
     defaultValues: { currentPassword: '' },
     schema: removeEmailEndpoint.body,
     async onSubmit(values) {
       await removeEmail.mutateAsync(values);
-      showToast({ message: t('account.email.removed') });
-      navigation.goBack();
+      closeWithToast(t('account.email.removed'));
     },
   });
 

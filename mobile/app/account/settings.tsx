@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { ServiceLinksFailureNotice } from '@/components/account/ServiceLinksFailureNotice';
 import { SettingsSection } from '@/components/account/SettingsSection';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -86,13 +86,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   return (
     <StackScreen title={t('common.settings')}>
       <ScrollContent>
-        <SettingsSection title={t('account.language')}>
+        <Card title={t('account.language')}>
           <Segments
             options={LANGUAGE_OPTIONS}
             value={getLanguage()}
             onChange={(language) => void setLanguage(language)}
           />
-        </SettingsSection>
+        </Card>
         <NotificationSettings />
         <SettingsSection title={t('account.title')}>
           <ListRow

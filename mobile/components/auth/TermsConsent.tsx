@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ServiceLinksFailureNotice } from '@/components/account/ServiceLinksFailureNotice';
 import { AppText } from '@/components/AppText';
 import { ServiceLink } from '@/components/auth/ServiceLink';
-import { Column, Row } from '@/components/Layout';
+import { Column } from '@/components/Layout';
 import { spacing } from '@/constants/theme';
 import { useServiceLinks } from '@/hooks/useAccount';
 
@@ -17,14 +17,14 @@ export function TermsConsent() {
       <AppText variant="caption" color="secondary">
         {t('auth.consent')}
       </AppText>
-      <Row wrap gap="none" style={styles.links}>
+      <View style={styles.links}>
         <ServiceLink name="terms" />
         <ServiceLink name="privacy" />
-      </Row>
+      </View>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { columnGap: spacing.lg },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });
