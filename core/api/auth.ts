@@ -138,3 +138,12 @@ export const signOutEndpoint = defineEndpoint({
   access: 'user',
   response: emptyResponse,
 });
+
+export const revokeTokenEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/auth/revoke',
+  summary: 'End a token by its SHA-256 hash, after a sign-out that was made offline.',
+  access: 'public',
+  body: z.object({ tokenHash: z.hash('sha256') }),
+  response: emptyResponse,
+});

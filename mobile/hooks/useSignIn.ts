@@ -1,10 +1,13 @@
 import type { User } from '@inlay/core/api/auth';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { noop, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useClearSentCodes } from '@/hooks/useCodeRequests';
 import { resetPassword, signIn, signOut, verifyCode } from '@/services/signIn.service';
-import { endSession, startSession } from '@/store/session';
+import { useIsOnline } from '@/store/connection';
+import { endSession, getSession, startSession } from '@/store/session';
 import { showToast } from '@/store/toast';
+import { savePendingSignOut, sendPendingSignOuts } from '@/utils/pendingSignOuts';
 import { getErrorMessage, hasErrorCode } from '@/utils/requestError';
 
 export function useVerifyCode() {
@@ -40,14 +43,29 @@ export function useResetPassword() {
   return useTicketExchange(resetPassword);
 }
 
-/** Signs out on this phone at once, whether or not the server answers. */
+/** Signs out on this phone at once. If the server cannot be told now, it is told later. */
 export function useSignOut() {
   return useMutation({
-    mutationFn() {
-      // The request reads the token before the session ends.
-      signOut().catch(noop);
+    meta: { isErrorHandled: true },
+    async mutationFn() {
+      const session = getSession();
+      if (!session) return;
+      // The request reads the token, so it starts before the session ends.
+      const request = signOut();
       endSession();
-      return Promise.resolve();
+      await request.catch(() => savePendingSignOut(session.token));
     },
   });
+}
+
+/** Completes sign-outs that did not reach the server, whenever the connection is back. */
+export function usePendingSignOuts(): void {
+  const isOnline = useIsOnline();
+  const { mutate } = useMutation({
+    mutationFn: sendPendingSignOuts,
+    meta: { isErrorHandled: true },
+  });
+  useEffect(() => {
+    if (isOnline) mutate();
+  }, [isOnline, mutate]);
 }

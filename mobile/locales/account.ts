@@ -16,7 +16,7 @@ export const account = defineMessages({
       title: 'Sign out of Inlay?',
       message: "To sign in again, you'll need an SMS code and your password.",
       offlineMessage:
-        "You're offline, so this phone may keep receiving your notifications. Sign out while online to stop them.",
+        "You're offline, so your notifications may still arrive on this phone until Inlay is next opened online.",
     },
     security: {
       title: 'Security',
@@ -38,7 +38,7 @@ export const account = defineMessages({
       title: 'Change password',
       intro: "We'll text a code to {{phone}}. You'll also need your current password.",
       forgotten:
-        'If you have forgotten it, sign out and choose "Forgot your password?" when you sign in.',
+        'If you have forgotten it, sign out and choose “Forgot your password?” when you sign in.',
       passwordStep: 'Set a new password',
       consequences: "After the change, we'll sign out your other phones.",
       submit: 'Save new password',
@@ -92,7 +92,7 @@ export const account = defineMessages({
       title: 'ログアウトしますか？',
       message: '再度ログインするには、SMSの認証コードとパスワードが必要です。',
       offlineMessage:
-        'オフラインのため、この端末に通知が届き続けることがあります。通知も止めるには、オンラインでログアウトしてください。',
+        'オフラインのため、次にオンラインでアプリを開くまで、この端末に通知が届くことがあります。',
     },
     security: {
       title: 'セキュリティ',
@@ -122,8 +122,8 @@ export const account = defineMessages({
     },
     email: {
       address: 'メールアドレス',
-      add: 'メールの登録',
-      change: 'メールの変更',
+      add: 'メールアドレス登録',
+      change: 'メールアドレス変更',
       benefit: 'ご自身でパスワードを再設定できます',
       addressStep: 'メールアドレスの入力',
       intro: '再設定コードとセキュリティのお知らせにのみ使います。他のユーザーには表示されません。',
@@ -134,19 +134,19 @@ export const account = defineMessages({
       useAnother: '別のアドレスを入力する',
       submit: '登録する',
       done: 'メールアドレスを登録しました。',
-      remove: 'メールの登録解除',
-      removeIntro: '{{email}} の登録を解除するには、パスワードを入力してください。',
+      remove: 'メールアドレス削除',
+      removeIntro: '{{email}} を削除するには、パスワードを入力してください。',
       removeWarning:
-        '解除すると、パスワードを忘れたときにサポートへのお問い合わせが必要になります。',
-      removeSubmit: '登録を解除する',
-      removed: 'メールアドレスの登録を解除しました。',
+        '削除すると、パスワードを忘れたときにサポートへのお問い合わせが必要になります。',
+      removeSubmit: '削除する',
+      removed: 'メールアドレスを削除しました。',
     },
     otherPhones: {
       title: '他の端末',
       none: 'この端末でのみログインしています。',
       count: '他に{{count}}台の端末でログインしています。',
       signOut: '他の端末からログアウト',
-      confirmTitle: '他の端末からログアウトしますか？',
+      confirmTitle: '他の端末から\nログアウトしますか？',
       confirmMessage:
         'この端末はログインしたままです。パスワードを知られたおそれがある場合は、あわせて変更してください。',
       done: '他の端末からログアウトしました。',

@@ -2,6 +2,7 @@ import {
   requestCodeEndpoint,
   requestRecoveryCodeEndpoint,
   resetPasswordEndpoint,
+  revokeTokenEndpoint,
   signInEndpoint,
   signOutEndpoint,
   verifyCodeEndpoint,
@@ -32,4 +33,8 @@ export function resetPassword(body: EndpointInput<typeof resetPasswordEndpoint>[
 
 export function signOut() {
   return callEndpoint(signOutEndpoint, {});
+}
+
+export function revokeToken(tokenHash: string) {
+  return callEndpoint(revokeTokenEndpoint, { body: { tokenHash } });
 }

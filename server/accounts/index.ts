@@ -15,6 +15,7 @@ import {
   requestCodeEndpoint,
   requestRecoveryCodeEndpoint,
   resetPasswordEndpoint,
+  revokeTokenEndpoint,
   signInEndpoint,
   signOutEndpoint,
   verifyCodeEndpoint,
@@ -33,7 +34,7 @@ import { retrySecurityNotices } from './security-notices.ts';
 import { deleteSession } from './sessions.ts';
 import { exchangeCodeForTicket, signIn } from './sign-in.ts';
 import { deleteExpiredCredentials } from './sweeps.ts';
-import { countOtherSessions, deleteOtherSessions } from './user-sessions.ts';
+import { countOtherSessions, deleteOtherSessions, deleteSessionByHash } from './user-sessions.ts';
 import { getUser, saveLanguage } from './users.ts';
 
 const signInRoutes = [
@@ -53,6 +54,9 @@ const signInRoutes = [
   ),
   defineRoute(resetPasswordEndpoint, ({ context, body }) => resetPassword(context, body)),
   defineRoute(signOutEndpoint, ({ context, session }) => deleteSession(context.db, session.id)),
+  defineRoute(revokeTokenEndpoint, ({ context, body }) =>
+    deleteSessionByHash(context.db, Buffer.from(body.tokenHash, 'hex')),
+  ),
 ];
 
 const securityRoutes = [

@@ -23,3 +23,7 @@ export async function deleteOtherSessions(db: Database, session: Session): Promi
 export async function deleteAllSessions(db: Database, userId: string): Promise<void> {
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
+
+export async function deleteSessionByHash(db: Database, tokenHash: Buffer): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}

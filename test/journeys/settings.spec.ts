@@ -76,6 +76,25 @@ test("the next user gets nothing of the last user's data, even from a late answe
   expect(await readStorage(page)).not.toMatch(firstUserPattern);
 });
 
+test('a sign-out made offline ends the session and its pushes once the connection returns', async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const page = await openApp(await server.createWorker());
+  const listDevices = () => server.runSql('select token from device_tokens');
+  await expect.poll(listDevices).toHaveLength(1);
+  await openSettings({ page, t });
+  await page.context().setOffline(true);
+  await pressButton(page, 'Sign out');
+  await pressDialogButton(page, 'Sign out');
+  await expect.poll(() => readStorage(page)).toContain('inlay.pendingSignOut');
+
+  await page.context().setOffline(false);
+  await expect.poll(listDevices).toEqual([]);
+  await expect.poll(() => readStorage(page)).not.toContain('inlay.pendingSignOut');
+});
+
 test('a language chosen offline applies at once and reaches the server later', async ({
   server,
   openApp,

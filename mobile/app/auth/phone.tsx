@@ -5,11 +5,13 @@ import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Notice } from '@/components/Notice';
 import { useRequestSmsCode } from '@/hooks/useCodeRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { usePendingSignOuts } from '@/hooks/useSignIn';
 import { useSessionStore } from '@/store/session';
 
 export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
   const { t } = useTranslation();
   const hasExpired = useSessionStore((state) => state.hasExpired);
+  usePendingSignOuts();
   const requestCode = useRequestSmsCode();
   const form = useSchemaForm({
     defaultValues: { phone: '' },
