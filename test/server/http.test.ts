@@ -77,7 +77,7 @@ test('a logged database error holds no row values', async () => {
     { err: error },
     'Unhandled error',
   );
-  expect(lines[0]).toContain('users_phone_key');
+  expect(lines[0]).toContain('one_user_per_phone');
   expect(lines[0]).not.toContain(worker.phone);
 });
 
