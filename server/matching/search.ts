@@ -1,5 +1,6 @@
 import { idField } from '@inlay/core/api/fields';
 import type { PostingSort, SearchQuery } from '@inlay/core/api/search';
+import { toCoordinates } from '@inlay/core/rules/geo';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { AppContext } from '../context.ts';
@@ -97,7 +98,7 @@ export async function searchPostings(context: AppContext, workerId: string, quer
   const resultRows = rows.filter((row) => row.id !== null);
   const page = buildPage(resultRows, limit, (row) => [row.sortValue, row.startEpoch, row.id]);
   return {
-    items: page.items.map((row) => toPostingDetail(row, now)),
+    items: page.items.map((row) => toPostingDetail(row, now, toCoordinates(query))),
     nextCursor: page.nextCursor,
     total: rows[0]?.total ?? 0,
   };

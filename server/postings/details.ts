@@ -4,7 +4,7 @@ import {
   findApplyBlock,
   getApplicationStatusAt,
 } from '@inlay/core/rules/applications';
-import { getDistanceKm, toCoordinates } from '@inlay/core/rules/geo';
+import { getDistanceKm, toCoordinates, type Coordinates } from '@inlay/core/rules/geo';
 import { getPostingStatusAt } from '@inlay/core/rules/postings';
 import { sql, type Expression, type InferResult } from 'kysely';
 import type { Session } from '../accounts/sessions.ts';
@@ -71,8 +71,15 @@ export function selectDetailRows(db: Database, viewerId: Expression<string>) {
 
 export type DetailRow = InferResult<ReturnType<typeof selectDetailRows>>[number];
 
-/** Fields are copied by name: object spread took a tenth of the day list's CPU time. */
-export function toPostingDetail(row: DetailRow, now: Date): PostingDetail {
+/**
+ * Distance is measured from `origin`, or else from the viewer's location. Fields are copied by name
+ * because object spread would cost a tenth of the day list's CPU time.
+ */
+export function toPostingDetail(
+  row: DetailRow,
+  now: Date,
+  origin: Coordinates | null = null,
+): PostingDetail {
   const { qualification, verified, applicationId, applicationStatus, expiresAt } = row;
   const { clinicId, name, prefecture, addressText, lat, lng, ratingAvg, ratingCount } = row;
   const worker = qualification && verified ? { qualification, verified } : null;
@@ -80,7 +87,7 @@ export function toPostingDetail(row: DetailRow, now: Date): PostingDetail {
     applicationId && applicationStatus && expiresAt
       ? { id: applicationId, status: applicationStatus, expiresAt }
       : null;
-  const workerLocation = toCoordinates({ lat: row.viewerLat, lng: row.viewerLng });
+  const workerLocation = origin ?? toCoordinates({ lat: row.viewerLat, lng: row.viewerLng });
   const clinicLocation = toCoordinates({ lat, lng });
   const nearbyShifts = row.nearbyShifts ?? [];
   const bookedRanges = nearbyShifts.map(toDatedTimeRange);
