@@ -13,7 +13,7 @@ export const auth = defineMessages({
     code: 'SMS code',
     continue: 'Continue',
     resend: 'Send a new code',
-    resendIn: 'You can request a new code in {{seconds}} s',
+    resendIn: 'Resend available in {{seconds}} s',
     resent: 'We sent a new code.',
     passwordTitle: 'Welcome back',
     passwordIntro: 'Enter the password for\n{{phone}}.',
