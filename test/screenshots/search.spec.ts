@@ -22,6 +22,12 @@ test('search with sample data', async ({ server, openApp, t }) => {
   await selectTab(page, t('common.tabs.Search'));
   await captureScreen(page, 'search-list');
 
+  await openPicker(page, t('calendar.sortBy'));
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'search-sort');
+  await selectOption(page, t('calendar.sorts.wage'));
+  await waitForSheetToClose(page);
+
   await selectTab(page, t('search.views.map'));
   await captureScreen(page, 'search-map');
 
