@@ -51,6 +51,10 @@ export const postings = defineMessages({
     postedAndInvited: 'Posted {{count}} shifts and sent the invitations',
     postedAndInvited_one: 'Posted and sent the invitations',
     postAgain: 'Post again',
+    cover: {
+      title: 'Need cover today?',
+      hint: 'Repeat an earlier shift and invite your favourites.',
+    },
     manage: 'Manage',
     seatCount: '{{count}} people needed',
     seatCount_one: '1 person needed',
@@ -159,6 +163,10 @@ export const postings = defineMessages({
     postAndInvite: '掲載して{{count}}名を招待する',
     postedAndInvited: '募集を{{count}}件掲載し、招待を送りました',
     postAgain: '同じ内容で再募集',
+    cover: {
+      title: '急な欠員が出たら',
+      hint: '前回の内容で募集し、お気に入りの方を招待できます。',
+    },
     manage: '募集の管理',
     seatCount: '{{count}}名募集',
     invitedCount: '{{count}}名を招待中',

@@ -24,6 +24,11 @@ async function createClinicWithFavourites(server) {
   return { clinic, favourites };
 }
 
+async function captureDialog(page, name) {
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, name);
+}
+
 function inviteWorker(server, clinic, posting, worker) {
   return server.request(clinic, 'POST', `/postings/${posting.id}/invitations`, {
     workerIds: [worker.userId],
@@ -45,7 +50,7 @@ test("a clinic's postings and applicants", async ({ server, openApp, t }) => {
   await selectTab(page, t('common.tabs.Applicants'));
   await captureScreen(page, 'applicants');
   await getButton(page, t('postings.applicants.decline')).first().click();
-  await captureScreen(page, 'applicants-decline');
+  await captureDialog(page, 'applicants-decline');
 });
 
 test('the posting form', async ({ server, openApp, t }) => {
@@ -62,7 +67,7 @@ test('the posting form', async ({ server, openApp, t }) => {
   await captureScreen(page, 'new-posting');
 
   await pressButton(page, t('postings.postDates', { count: 4 }));
-  await captureScreen(page, 'new-posting-below-minimum');
+  await captureDialog(page, 'new-posting-below-minimum');
 });
 
 test('posting again when the start is too near', async ({ server, openApp, t }) => {
@@ -112,7 +117,7 @@ test('editing and closing a posting', async ({ server, openApp, t }) => {
 
   await pressButton(page, t('common.back'));
   await pressButton(page, t('postings.close'));
-  await captureScreen(page, 'close-posting-dialog');
+  await captureDialog(page, 'close-posting-dialog');
 });
 
 test('a new clinic with nothing yet', async ({ server, openApp, t }) => {
@@ -131,7 +136,7 @@ test('shift detail before and after applying', async ({ server, openApp, t }) =>
 
   await pressButton(page, t('postings.apply'));
   await pressButton(page, t('postings.withdraw'));
-  await captureScreen(page, 'posting-withdraw-dialog');
+  await captureDialog(page, 'posting-withdraw-dialog');
 });
 
 test('an invitation with other dates', async ({ server, openApp, t }) => {

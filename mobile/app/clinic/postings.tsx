@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { OwnPostingCard } from '@/components/postings/OwnPostingCard';
 import { Segments } from '@/components/Segments';
@@ -11,12 +12,29 @@ import { useMeQuery } from '@/hooks/useMe';
 import { useOwnPostings } from '@/hooks/usePostings';
 import { setPostingPeriod, usePostingPeriod } from '@/store/postingPeriod';
 
+/** Leads to the past postings, each of which can be posted again. */
+function CoverShortcut() {
+  const { t } = useTranslation();
+  const hasPastPostings = Boolean(useOwnPostings('past').data?.pages[0]?.items.length);
+  if (!hasPastPostings) return null;
+  return (
+    <ListRow
+      icon="zap"
+      tone="warning"
+      title={t('postings.cover.title')}
+      subtitle={t('postings.cover.hint')}
+      onPress={() => setPostingPeriod('past')}
+    />
+  );
+}
+
 export function PostingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const meQuery = useMeQuery();
   const period = usePostingPeriod();
   const query = useOwnPostings(period);
+  const verified = meQuery.data?.clinic?.verified ?? 'pending';
   const disabledReasons = {
     approved: undefined,
     pending: t('postings.clinicPending'),
@@ -42,7 +60,7 @@ export function PostingsScreen() {
             <Button
               icon="plus"
               label={t('postings.newPosting')}
-              disabledReason={disabledReasons[meQuery.data?.clinic?.verified ?? 'pending']}
+              disabledReason={disabledReasons[verified]}
               onPress={() => navigation.navigate('NewPosting')}
             />
             <Segments
@@ -53,6 +71,7 @@ export function PostingsScreen() {
               value={period}
               onChange={setPostingPeriod}
             />
+            {period === 'upcoming' && verified === 'approved' && <CoverShortcut />}
           </>
         }
       />

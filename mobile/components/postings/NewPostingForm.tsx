@@ -89,6 +89,8 @@ interface NewPostingFormProps {
 export function NewPostingForm({ template, onSubmit }: NewPostingFormProps) {
   const form = usePostingForm({ template, onSubmit });
   const [isEditingTerms, setIsEditingTerms] = useState(template === undefined);
+  // After a refused submission the times are out of view, so their notice moves beside the button.
+  const wasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
   return (
     <ScrollContent>
       {template && !isEditingTerms ? (
@@ -99,13 +101,12 @@ export function NewPostingForm({ template, onSubmit }: NewPostingFormProps) {
       <form.AppField name="dates">
         {() => <DatesField isCollapsed={template !== undefined} />}
       </form.AppField>
-      <PeriodFields form={form}>
-        <LeadTimeNotice form={form} />
-      </PeriodFields>
+      <PeriodFields form={form}>{!wasSubmitted && <LeadTimeNotice form={form} />}</PeriodFields>
       {isEditingTerms && <WageField form={form} />}
       <MarketCard form={form} />
       {isEditingTerms && <DutiesField form={form} />}
       <InviteesCard form={form} />
+      {wasSubmitted && <LeadTimeNotice form={form} />}
       <PostButton form={form} />
     </ScrollContent>
   );
