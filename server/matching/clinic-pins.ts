@@ -63,9 +63,7 @@ export async function listClinicPins(
   { south = -90, north = 90, west = -180, east = 180, ...filters }: ClinicPinsQuery,
 ): Promise<ClinicPins> {
   const scope = await resolveSearchScope(context, workerId, { ...filters, matching: false });
-  const [summary] = scope
-    ? await selectPinSummary(context, { ...scope, south, north, west, east })
-    : [];
+  const [summary] = await selectPinSummary(context, { ...scope, south, north, west, east });
   if (!summary) return { pins: [], clinicCount: 0, postingCount: 0, extent: null };
   const { pins, clinicCount, postingCount, ...extent } = summary;
   return { pins, clinicCount, postingCount, extent };

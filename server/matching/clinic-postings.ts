@@ -13,8 +13,6 @@ export async function searchClinicPostings(
   query: ClinicPostingsQuery,
 ) {
   const scope = await resolveSearchScope(context, workerId, { ...query, matching: false });
-  if (!scope) return { items: [], nextCursor: null, total: 0 };
-
   const results = sql<{ id: string; startsAt: string; total: number }>`(
     select posting.id, posting.starts_at, count(*) over () as total
     from ${buildScopeSource((key) => sql`${scope[key]}`)}
