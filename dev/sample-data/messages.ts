@@ -20,7 +20,7 @@ function findLatestShift(
   return db
     .selectFrom('shifts')
     .innerJoin('threads', 'threads.shiftId', 'shifts.id')
-    .select(['shifts.id', 'shifts.endsAt', 'workerUserId', 'clinicUserId'])
+    .select(['shifts.id', 'shifts.startsAt', 'shifts.endsAt', 'workerUserId', 'clinicUserId'])
     .where('workerUserId', testLogins.includes('worker') ? '=' : '!=', worker.userId)
     .where('clinicUserId', testLogins.includes('clinic') ? '=' : '!=', clinic.userId)
     .where('shifts.status', '=', shiftStatus)
@@ -38,7 +38,11 @@ async function insertConversation(
   const { lines, unreadCount, shiftStatus } = conversation;
   const shift = await findLatestShift(context, accounts, conversation);
   const { id: shiftId, workerUserId, clinicUserId } = shift;
-  const endMs = Math.min(latestEndMs, Date.parse(shift.endsAt) + HOUR_MS);
+  const isBooked = shiftStatus === 'booked';
+  const endMs = Math.min(
+    latestEndMs,
+    isBooked ? Date.parse(shift.startsAt) - HOUR_MS : Date.parse(shift.endsAt) + HOUR_MS,
+  );
 
   for (const [index, [sender, body]] of lines.entries()) {
     const laterLineCount = lines.length - 1 - index;
@@ -49,7 +53,6 @@ async function insertConversation(
     await insertMessage(context, { userId }, shift, { body, sentAt, readAt });
   }
 
-  const isBooked = shiftStatus === 'booked';
   const createdAt = new Date(isBooked ? endMs - 2 * DAY_MS : shift.endsAt);
   const type = isBooked ? 'application_accepted' : 'shift_completed';
   const notifications: SampleNotification[] = [

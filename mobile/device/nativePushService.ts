@@ -41,7 +41,7 @@ export function createNativePushService(): PushService {
     async register() {
       // Android shows the permission prompt only after a channel exists.
       if (Platform.OS === 'android') await setAndroidChannels();
-      permissionRequest ??= Notifications.requestPermissionsAsync();
+      permissionRequest ??= Promise.allSettled([Notifications.requestPermissionsAsync()]);
       await permissionRequest;
       const { granted } = await Notifications.getPermissionsAsync();
       return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;

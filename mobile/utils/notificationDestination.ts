@@ -36,6 +36,7 @@ export function getNotificationDestination(
     case 'bank_account_changed':
       return { name: 'BankAccount' };
     case 'email_changed':
+      return { name: 'Security' };
     case 'account_suspended':
       return { name: 'Settings' };
     case 'verification_rejected':

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { SCREENS } from '@/app/navigation/routes';
+import { getNotificationDestination } from '@/utils/notificationDestination';
 import { createLocalPushService, LOCAL_DEVICE_TOKEN } from '../../dev/mobile/localPushService';
 import { advanceTime, pressButton, renderApp } from './support/render-app';
 import { buildPosting, WORKER_ME } from './support/responses';
@@ -38,6 +40,23 @@ test('nothing is registered when permission is denied', async () => {
   const { api } = await renderWithPush({ isPermissionDenied: true });
 
   expect(api.listRequests('POST /devices')).toEqual([]);
+});
+
+test.each([
+  ['worker', { type: 'invitation', postingId: 'posting-1' }, 'PostingDetail'],
+  ['clinic', { type: 'application_received', postingId: 'posting-1' }, 'OwnPosting'],
+  ['worker', { type: 'change_requested', shiftId: 'shift-1' }, 'ChangeRequest'],
+  ['clinic', { type: 'correction_requested', shiftId: 'shift-1' }, 'ShiftDetail'],
+  ['clinic', { type: 'offer_accepted', offerId: 'offer-1' }, 'Offers'],
+  ['worker', { type: 'verification_rejected' }, 'Verification'],
+  ['worker', { type: 'payout_paid' }, 'Earnings'],
+  ['worker', { type: 'payout_bounced' }, 'BankAccount'],
+  ['clinic', { type: 'email_changed' }, 'Security'],
+])('for a %s, %j opens %s', (role, target, expectedName) => {
+  const { name } = getNotificationDestination(target, role);
+
+  expect(name).toBe(expectedName);
+  expect(SCREENS.find((definition) => definition.name === name).audiences).toContain(role);
 });
 
 test('a tap on a new posting opens the posting', async () => {

@@ -9,7 +9,7 @@ import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
-import { cardShadow, colors, radii, sizes, spacing } from '@/constants/theme';
+import { cardShadow, colors, radii, spacing } from '@/constants/theme';
 import { useToday } from '@/store/clock';
 import { formatName, formatSchedule } from '@/utils/format';
 import { formatPastDay } from '@/utils/formatDay';
@@ -37,10 +37,10 @@ export function ThreadRow({ thread }: { thread: Thread }) {
       onPress={() => navigation.navigate('Thread', { shiftId: thread.id })}
       style={styles.row}
     >
-      <Avatar name={counterpartName} photoId={thread.counterpartPhotoId} size={sizes.iconTile} />
+      <Avatar name={counterpartName} photoId={thread.counterpartPhotoId} />
       <Column fill gap="xs">
         <Row>
-          <AppText bold numberOfLines={1} style={styles.flexibleText}>
+          <AppText variant="label" bold numberOfLines={2} style={styles.flexibleText}>
             {name}
           </AppText>
           <AppText variant="small" color={hasUnread ? 'brand' : 'hint'} bold={hasUnread}>

@@ -39,7 +39,7 @@ function CategorySwitch({ category, isEnabled }: CategorySwitchProps) {
         onValueChange={(value) => save.mutate({ [category]: value })}
         disabled={!isOnline}
         hitSlop={spacing.md}
-        trackColor={{ false: colors.brandMuted, true: colors.brand }}
+        trackColor={{ false: colors.brandMuted, true: colors.success }}
         thumbColor={colors.card}
         ios_backgroundColor={colors.brandMuted}
       />
