@@ -1,5 +1,6 @@
 import type { ErrorResponse } from '@inlay/core/errors/field-errors';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { isConnectionError } from '../db/connection-errors.ts';
 import { ApiError } from './api-error.ts';
 
 function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
@@ -13,6 +14,10 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
   // Fastify's own refusals: malformed JSON, an unsupported content type, a malformed URL.
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('invalid_input', error.message);
+  if (isConnectionError(error)) {
+    request.log.warn({ err: error }, 'Database unavailable');
+    return new ApiError('service_unavailable', 'The database did not answer');
+  }
   request.log.error({ err: error }, 'Unhandled error');
   return new ApiError('internal_error', `Internal error in request ${request.id}`);
 }
