@@ -2,10 +2,10 @@ import { SHIFT_STATUSES } from '@inlay/core/rules/enums';
 import { isOnWorkerRecord } from '@inlay/core/rules/shift-outcomes';
 import { listShiftActions, SHIFT_TRANSITIONS } from '@inlay/core/rules/shifts';
 import { DAY_MS, HOUR_MS } from '@inlay/core/rules/time';
+import { listBrokenRules } from '@inlay/dev/invariants';
 import { getWorkerRecord } from '@inlay/server/shifts/record';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { listBrokenRules } from '../support/shift-invariants.ts';
 import { buildHours, createBooking } from '../support/shift-requests.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
@@ -153,7 +153,7 @@ test(
 
       for (const step of sequence) {
         succeededActions.add(await runStep(bookings[step.shiftIndex], step));
-        expect(await listBrokenRules(server)).toEqual([]);
+        expect(await listBrokenRules(server.context)).toEqual([]);
         server.setTime(new Date(server.context.clock.now().getTime() + step.elapsedMs));
       }
 

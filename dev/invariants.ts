@@ -1,13 +1,15 @@
-// Each query selects the rows that break one rule. They restate the rules in SQL, independently of
-// the server's own code.
+import type { AppContext } from '@inlay/server/context';
 
-function buildRatingQuery(table, idColumn, targetType) {
+// Each query selects the rows that break one rule. They restate the rules in SQL, independently of
+// the server's own code. $1 is the current time.
+
+function buildRatingQuery(table: string, idColumn: string, targetType: string): string {
   return `
     select from ${table} target, lateral (
       select coalesce(avg(stars), 0) as average, count(*) as count
       from reviews join shifts on shifts.id = shift_id
       where target_type = '${targetType}' and shifts.${targetType}_id = target.${idColumn}
-        and shifts.status = 'completed'
+        and shifts.status = 'completed' and hidden_at is null
     ) expected
     where rating_count <> expected.count or abs(rating_avg - expected.average) > 1e-9`;
 }
@@ -19,6 +21,10 @@ const VIOLATION_QUERIES = {
       wage * (extract(epoch from actual_end - actual_start)::int / 60 - actual_break_minutes) / 60 end`,
   'a payout is pending exactly when pay is owed': `
     select from shifts where (payout_status = 'pending') <> (coalesce(pay, 0) > paid_amount)`,
+  'no worker has overlapping bookings': `
+    select from shifts a join shifts b on a.worker_id = b.worker_id and a.id < b.id
+    where a.status in ('booked', 'completed') and b.status in ('booked', 'completed')
+      and a.starts_at < b.ends_at and b.starts_at < a.ends_at`,
   'no minute is paid twice': `
     select from shifts a join shifts b on a.worker_id = b.worker_id and a.id < b.id
     where (a.starts_at at time zone 'Asia/Tokyo')::date = (b.starts_at at time zone 'Asia/Tokyo')::date
@@ -52,10 +58,13 @@ const VIOLATION_QUERIES = {
     select from offers where state = 'sent' group by clinic_id, worker_id having count(*) > 1`,
 };
 
-export async function listBrokenRules(server) {
-  const statement = Object.entries(VIOLATION_QUERIES)
+export async function listBrokenRules(
+  { pool, clock }: Pick<AppContext, 'pool' | 'clock'>,
+  additionalQueries: Record<string, string> = {},
+): Promise<string[]> {
+  const statement = Object.entries({ ...VIOLATION_QUERIES, ...additionalQueries })
     .map(([rule, query]) => `select '${rule}' as rule where exists (${query})`)
     .join(' union all ');
-  const rows = await server.runSql(statement, [server.context.clock.now()]);
+  const { rows } = await pool.query<{ rule: string }>(statement, [clock.now()]);
   return rows.map((row) => row.rule);
 }
