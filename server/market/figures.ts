@@ -26,6 +26,15 @@ const isCountedWorker = sql<boolean>`
     select from users
     where users.id = area.user_id and (suspended_at is not null or deleted_at is not null))`;
 
+// Most workers have no prefectures. Stating that as a constant removes the `or` from their match
+// condition, which can then bound a scan of the index verified_workers_by_bounds.
+const areaColumns = sql`user_id, qualification, verified, desired_wage, lat, lng, radius_km`;
+const partitionedAreas = sql`(
+  select ${areaColumns}, prefectures from worker_profiles where cardinality(prefectures) > 0
+  union all
+  select ${areaColumns}, '{}'::smallint[] from worker_profiles where prefectures = '{}'
+)`;
+
 async function listMatchingWages(
   db: Database,
   clinic: Clinic,
@@ -36,7 +45,7 @@ async function listMatchingWages(
   const upcomingDates = dates.filter((date) => !hasStarted({ date, start }, now));
   const { rows } = await sql<WageBucket & { date: string }>`
     select day.date, area.desired_wage, count(*) as worker_count
-    from worker_profiles area
+    from ${partitionedAreas} area
     join availabilities day on day.worker_id = area.user_id
     cross join lateral (
       select 'open' as status, 'infinity'::timestamptz as starts_at, day.date,

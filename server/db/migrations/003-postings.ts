@@ -39,11 +39,6 @@ create table posting_requests (
 );
 create index on posting_requests (expires_at);
 
--- For the market figures on the posting form.
-create index inactive_users on users (id) where suspended_at is not null or deleted_at is not null;
-create index verified_workers_by_home on worker_profiles (qualification, home_prefecture)
-  include (desired_wage, user_id) where verified = 'approved';
-
 create function copy_clinic_location() returns trigger language plpgsql as $$
 begin
   update postings set prefecture = new.prefecture, lat = new.lat, lng = new.lng

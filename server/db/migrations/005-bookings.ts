@@ -36,4 +36,21 @@ create view active_invitations as
   join favourites using (clinic_id, worker_id)
   join clinics on clinics.id = invitations.clinic_id
   where favourites.removed_at is null and clinics.verified = 'approved';
+
+-- For the market figures on the posting form.
+create index inactive_users on users (id) where suspended_at is not null or deleted_at is not null;
+create index verified_workers_by_home on worker_profiles (qualification, home_prefecture)
+  include (desired_wage, user_id) where verified = 'approved';
+create index verified_workers_with_prefectures on worker_profiles (qualification)
+  include (lat, lng, user_id, desired_wage, radius_km, prefectures)
+  where verified = 'approved' and cardinality(prefectures) > 0;
+-- The expressions must equal the bounding box in server/matching/predicates.ts.
+create index verified_workers_by_bounds on worker_profiles (
+  qualification,
+  (lat - radius_km::float8 / 111),
+  (lat + radius_km::float8 / 111),
+  (lng - radius_km::float8 / 111 / cos(radians(lat))),
+  (lng + radius_km::float8 / 111 / cos(radians(lat)))
+) include (lat, lng, user_id, desired_wage, radius_km)
+  where verified = 'approved' and prefectures = '{}';
 `;
