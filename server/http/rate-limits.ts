@@ -1,6 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
+import type { Transaction } from '../db/connection.ts';
 import { computeHmac } from '../secrets.ts';
 import { ApiError } from './api-error.ts';
 
@@ -35,18 +36,22 @@ function getWindow({ settings, clock }: AppContext, limit: RateLimit, subject: s
   };
 }
 
-/** Counts one use by `subject` and throws 429 past the limit. Call it outside any transaction. */
+/**
+ * Counts `amount` uses by `subject` and throws 429 past the limit. Inside a transaction, pass `trx`:
+ * the uses then count only if it commits.
+ */
 export async function consumeRateLimit(
   context: AppContext,
   limit: RateLimit,
   subject: string,
+  { trx, amount = 1 }: { trx?: Transaction; amount?: number } = {},
 ): Promise<void> {
   const window = getWindow(context, limit, subject);
-  const { useCount } = await context.db
+  const { useCount } = await (trx ?? context.db)
     .insertInto('rateLimits')
-    .values({ ...window, useCount: 1 })
+    .values({ ...window, useCount: amount })
     .onConflict((conflict) =>
-      conflict.column('keyHash').doUpdateSet({ useCount: sql`rate_limits.use_count + 1` }),
+      conflict.column('keyHash').doUpdateSet({ useCount: sql`rate_limits.use_count + ${amount}` }),
     )
     .returning('useCount')
     .executeTakeFirstOrThrow();

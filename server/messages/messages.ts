@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@inlay/core/api/endpoint';
 import type { Message } from '@inlay/core/api/messages';
-import { MINUTE_MS } from '@inlay/core/rules/time';
+import { DAY_MS, MINUTE_MS } from '@inlay/core/rules/time';
 import type { Actor } from '../accounts/sessions.ts';
 import type { AppContext } from '../context.ts';
 import type { Database } from '../db/connection.ts';
@@ -15,6 +15,7 @@ export const MESSAGE_RATE_LIMIT: RateLimit = {
   maxCount: 300,
   windowMs: MINUTE_MS,
 };
+const DAILY_MESSAGE_LIMIT: RateLimit = { name: 'daily_messages', maxCount: 2000, windowMs: DAY_MS };
 
 const MESSAGE_COLUMNS = [
   'id',
@@ -61,6 +62,7 @@ export async function sendMessage(
       throw new ApiError('thread_closed', `The other account of thread ${shiftId} is deleted`);
     }
 
+    await consumeRateLimit(context, DAILY_MESSAGE_LIMIT, actor.userId, { trx });
     const message = await trx
       .insertInto('messages')
       .values({ ...values, sentAt: now })
