@@ -63,15 +63,11 @@ export const storableText = z
 
 /** Trimmed text that may be empty. `maxLength` counts code points. */
 export function createTextField(maxLength: number) {
-  return storableText
-    .trim()
-    .refine(
-      (text) => countCodePoints(text) <= maxLength,
-      describeIssue(
-        { code: 'too_long', max: maxLength },
-        `must be at most ${maxLength} characters`,
-      ),
-    );
+  return storableText.trim().refine(
+    // A code point has at most two code units, so longer text is refused without being counted.
+    (text) => text.length <= 2 * maxLength && countCodePoints(text) <= maxLength,
+    describeIssue({ code: 'too_long', max: maxLength }, `must be at most ${maxLength} characters`),
+  );
 }
 
 export function createRequiredTextField(maxLength: number) {
