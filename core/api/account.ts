@@ -119,6 +119,8 @@ export const getDeletionPreviewEndpoint = defineEndpoint({
   access: 'user',
   response: z.object({
     bookedShiftCount: z.number(),
+    /** A worker's unanswered change requests, which deletion closes unapplied. */
+    pendingChangeCount: z.number(),
     owedAmount: z.number(),
     hasBankAccount: z.boolean(),
   }),

@@ -58,6 +58,7 @@ export const userSchema = z.object({
   phone: z.string(),
   language: z.enum(LANGUAGES),
   createdAt: z.string(),
+  deletedAt: z.string().nullable(),
 });
 export type User = z.output<typeof userSchema>;
 

@@ -27,8 +27,14 @@ export const availableDayField = z
     start: timeField.nullable().default(null),
     end: timeField.nullable().default(null),
   })
+  // With only one of the two times, the hours extend to that edge of the day.
+  .transform(({ date, start, end }) => ({
+    date,
+    start: start ?? (end && '00:00'),
+    end: end ?? (start && '23:59'),
+  }))
   .refine(
-    ({ start, end }) => (start === null || end === null ? start === end : start < end),
+    ({ start, end }) => start === null || end === null || start < end,
     describeIssue(
       { code: 'end_not_after_start' },
       'must be after start; omit both for the whole day',

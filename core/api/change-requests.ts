@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CHANGE_REQUEST_STATES } from '../rules/enums.ts';
 import { defineEndpoint, idParams } from './endpoint.ts';
 import { idField, reasonField } from './fields.ts';
-import { shiftOutcomeInput, shiftOutcomeSchema } from './shift-outcomes.ts';
+import { proposalInput, shiftOutcomeSchema } from './shift-outcomes.ts';
 
 export const changeRequestSchema = z.object({
   id: z.string(),
@@ -21,7 +21,7 @@ export const createChangeRequestEndpoint = defineEndpoint({
   path: '/change-requests',
   summary: "Propose another outcome for a finished shift. It needs the worker's acceptance.",
   access: 'clinic',
-  body: z.object({ shiftId: idField, proposed: shiftOutcomeInput }),
+  body: z.object({ shiftId: idField, proposed: proposalInput }),
   response: changeRequestSchema,
 });
 

@@ -45,6 +45,8 @@ export const workerProfileSchema = workerSummarySchema.extend({
   favouriteCount: z.number(),
   /** The server path of the licence or identity document, which only its owner can read. */
   licenceImagePath: z.string().nullable(),
+  /** The server path of the masked bank account, or null until one is saved. */
+  bankRef: z.string().nullable(),
   ...verificationShape,
 });
 export type WorkerProfile = z.output<typeof workerProfileSchema>;

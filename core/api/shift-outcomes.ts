@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { describeIssue } from '../errors/field-errors.ts';
 import { getWorkedMinutes } from '../rules/pay.ts';
 import { MAX_REASON_LENGTH } from '../rules/postings.ts';
-import { toWorkPeriod, UNWORKED_STATUSES, type ActualHours } from '../rules/shift-outcomes.ts';
+import {
+  FINISHED_STATUSES,
+  toWorkPeriod,
+  UNWORKED_STATUSES,
+  type ActualHours,
+} from '../rules/shift-outcomes.ts';
 import { breakMinutesField, createTextField, timeField } from './fields.ts';
 
 function findHoursIssue(hours: ActualHours) {
@@ -44,6 +49,16 @@ export const shiftOutcomeInput = z.discriminatedUnion('status', [
       .transform((reason) => reason || null),
   }),
 ]);
+
+/** The fields of an outcome. A `status` or `cancelReason` that is left out stays as recorded. */
+export const proposalInput = z.object({
+  status: z.enum(FINISHED_STATUSES).optional(),
+  cancelReason: createTextField(MAX_REASON_LENGTH).nullish(),
+  actualStart: timeField.nullish(),
+  actualEnd: timeField.nullish(),
+  breakMinutes: breakMinutesField.nullish(),
+});
+export type Proposal = z.output<typeof proposalInput>;
 
 export const actualHoursSchema = z.object({
   actualStart: z.string(),

@@ -13,6 +13,8 @@ export const deletion = defineMessages({
       clinic_one: 'Your clinic has 1 booked shift. Confirm its completion or cancel it first.',
     },
     viewShifts: 'View shifts',
+    pendingChanges:
+      'You have a change request to answer. If you delete your account now, that shift and its pay stay as they are recorded.',
     owedPay: 'Pay still owed to you',
     willBePaid:
       "We'll transfer it to your bank account as usual. Check the details now, because you can't change them afterwards.",
@@ -56,6 +58,8 @@ export const deletion = defineMessages({
         '確定済みのシフトが{{count}}件あります。先に勤務完了の確認かキャンセルをしてください。',
     },
     viewShifts: 'シフトを確認する',
+    pendingChanges:
+      '未回答の変更依頼があります。このまま削除すると変更は反映されず、勤務記録と報酬は現在の内容のままになります。',
     owedPay: '未払いの報酬',
     willBePaid:
       '退会後も、登録済みの口座に通常どおりお振り込みします。退会後は口座を変更できないため、今のうちにご確認ください。',

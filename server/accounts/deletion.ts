@@ -1,13 +1,13 @@
 import type { DeletionPreview } from '@inlay/core/api/account';
-import { APPLICATION_COLUMNS, lockWaitingApplications } from '../bookings/locks.ts';
-import { expireApplications, withdrawApplications } from '../bookings/outcomes.ts';
+import { withdrawWaitingApplications } from '../bookings/outcomes.ts';
 import type { AppContext } from '../context.ts';
 import type { Database, Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
-import { queueNotifications } from '../notifications/queue.ts';
-import { buildOwnOfferCondition } from '../offers/ownership.ts';
+import { endOpenOffers } from '../offers/transitions.ts';
 import { getOwedPay } from '../payouts/ledger.ts';
-import { selectOwnClinicId } from '../profiles/clinics.ts';
+import { closeClinicPostings } from '../postings/close.ts';
+import { redactReviewNames } from '../reviews/erasure.ts';
+import { closePendingChanges, countPendingChanges } from '../shifts/change-requests.ts';
 import { isOwnShift } from '../shifts/queries.ts';
 import { revokeAccountCodes } from './account-codes.ts';
 import { eraseIdentity } from './anonymisation.ts';
@@ -28,70 +28,40 @@ async function countBookedShifts(db: Database, actor: Actor): Promise<number> {
 export async function getDeletionPreview(db: Database, actor: Actor): Promise<DeletionPreview> {
   return {
     bookedShiftCount: await countBookedShifts(db, actor),
+    pendingChangeCount: await countPendingChanges(db, actor.userId),
     ...(await getOwedPay(db, actor.userId)),
   };
 }
 
-/** The update takes the worker's lock, which every new booking of theirs needs. */
-async function deactivateWorker(trx: Transaction, workerId: string): Promise<void> {
+/** The update takes the worker's lock, which every new booking and change request needs. */
+async function deactivateWorker(trx: Transaction, workerId: string, now: Date): Promise<void> {
   await trx
     .updateTable('workerProfiles')
     .set({ verified: 'pending' })
     .where('userId', '=', workerId)
     .execute();
-  await withdrawApplications(trx, await lockWaitingApplications(trx, { workerId }));
+  await withdrawWaitingApplications(trx, workerId);
+  await closePendingChanges(trx, workerId, now);
 }
 
 /** Takes the locks of the clinic, its postings and their applications, as `bookings/locks.ts` orders them. */
 async function deactivateClinic(trx: Transaction, ownerUserId: string, now: Date): Promise<void> {
-  await trx
+  const clinic = await trx
     .updateTable('clinics')
     .set({ verified: 'pending' })
     .where('ownerUserId', '=', ownerUserId)
-    .execute();
-  const ownPostingIds = trx
+    .returning('id')
+    .executeTakeFirst();
+  if (!clinic) return;
+  // Erasing the clinic's location updates all of its postings, including the closed ones.
+  await trx
     .selectFrom('postings')
     .select('id')
-    .where('clinicId', '=', selectOwnClinicId(ownerUserId));
-  await ownPostingIds.orderBy('id').forNoKeyUpdate().execute();
-  // `endPosting` for each posting would lock the applications in several statements, which can deadlock.
-  const waitingApplications = await trx
-    .selectFrom('applications')
-    .select(APPLICATION_COLUMNS)
-    .where('postingId', 'in', ownPostingIds)
-    .where('status', '=', 'applied')
+    .where('clinicId', '=', clinic.id)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  await trx
-    .updateTable('postings')
-    .set({ status: 'closed' })
-    .where('clinicId', '=', selectOwnClinicId(ownerUserId))
-    .where('status', '=', 'open')
-    .execute();
-  await expireApplications(trx, waitingApplications, 'closed', now);
-}
-
-async function endOpenOffers(trx: Transaction, actor: Actor, now: Date): Promise<void> {
-  const isWorker = actor.role === 'worker';
-  const offers = await trx
-    .updateTable('offers')
-    .from('clinics')
-    .set({ state: isWorker ? 'declined' : 'withdrawn' })
-    .whereRef('clinics.id', '=', 'offers.clinicId')
-    .where(buildOwnOfferCondition(actor))
-    .where('offers.state', '=', 'sent')
-    .returning(['offers.id as offerId', 'offers.workerId', 'clinics.ownerUserId'])
-    .execute();
-  await queueNotifications(
-    trx,
-    offers.map(({ offerId, workerId, ownerUserId }) =>
-      isWorker
-        ? { userId: ownerUserId, type: 'offer_declined', offerId }
-        : { userId: workerId, type: 'offer_withdrawn', offerId },
-    ),
-    now,
-  );
+  await closeClinicPostings(trx, clinic.id, now);
 }
 
 /** Does everything that must happen at once. `anonymiseDeletedAccounts` erases the rest later. */
@@ -100,7 +70,7 @@ export function deleteAccount({ db, clock }: AppContext, actor: Actor): Promise<
   return db.transaction().execute(async (trx) => {
     const { phone } = await lockActiveUser(trx, userId);
     const now = clock.now();
-    if (actor.role === 'worker') await deactivateWorker(trx, userId);
+    if (actor.role === 'worker') await deactivateWorker(trx, userId, now);
     else await deactivateClinic(trx, userId, now);
 
     // Counted under the locks taken above. A refusal rolls the deactivation back.
@@ -113,6 +83,7 @@ export function deleteAccount({ db, clock }: AppContext, actor: Actor): Promise<
     }
 
     await endOpenOffers(trx, actor, now);
+    await redactReviewNames(trx, actor);
     await eraseIdentity(trx, actor);
     await trx
       .updateTable('users')

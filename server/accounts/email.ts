@@ -9,7 +9,7 @@ import {
   sendMailCode,
   verifyAccountCode,
 } from './account-codes.ts';
-import { lockProvenUser, provePassword, verifyPassword } from './passwords.ts';
+import { lockProvenUser, provePassword } from './passwords.ts';
 import { sendSecurityNotice } from './security-notices.ts';
 import { getUser, lockActiveUser } from './users.ts';
 
@@ -31,7 +31,7 @@ export async function requestEmailCode(
   userId: string,
   { email, currentPassword }: ParsedInput<typeof requestEmailCodeEndpoint>['body'],
 ) {
-  await verifyPassword(context, userId, currentPassword);
+  await provePassword(context, userId, currentPassword);
   const { language } = await getUser(context.db, userId);
   return sendMailCode(context, { userId, kind: 'email_verification', email, language });
 }

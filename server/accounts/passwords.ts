@@ -28,7 +28,7 @@ interface PasswordProof {
   field: string;
 }
 
-/** Like `verifyPassword`, and returns the proof that `lockProvenUser` needs. */
+/** Returns the proof for `lockProvenUser`. Throws 422 for a wrong password, and 429 after too many. */
 export async function provePassword(
   context: AppContext,
   userId: string,
@@ -47,16 +47,6 @@ export async function provePassword(
   }
   await resetPasswordAttempts(context, userId);
   return { userId, passwordHash, field };
-}
-
-/** Throws 422 on `field` for a wrong password, and 429 after too many. */
-export async function verifyPassword(
-  context: AppContext,
-  userId: string,
-  password: string,
-  field = 'currentPassword',
-): Promise<void> {
-  await provePassword(context, userId, password, field);
 }
 
 export function resetPasswordAttempts(context: AppContext, userId: string): Promise<void> {

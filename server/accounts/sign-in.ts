@@ -1,9 +1,8 @@
 import { signUpSchema, type signInEndpoint } from '@inlay/core/api/auth';
 import type { ParsedInput } from '@inlay/core/api/endpoint';
-import { validateInput } from '@inlay/core/errors/field-errors';
 import { maskEmail } from '@inlay/core/input/email';
 import type { AppContext } from '../context.ts';
-import { ApiError, createValidationError } from '../http/api-error.ts';
+import { ApiError, parseInput } from '../http/api-error.ts';
 import { consumeCode } from './challenges.ts';
 import { hashPassword, lockProvenUser, provePassword } from './passwords.ts';
 import { createSession } from './sessions.ts';
@@ -36,14 +35,13 @@ export async function exchangeCodeForTicket(
 }
 
 async function signUpNewUser({ db, clock }: AppContext, phone: string, body: SignInBody) {
-  const result = validateInput(signUpSchema, body);
-  if (!result.success) throw createValidationError(result.error);
+  const { role } = parseInput(signUpSchema, body);
   const passwordHash = await hashPassword(body.password);
   return db.transaction().execute(async (trx) => {
     const now = clock.now();
     await consumeTicket(trx, body.ticket);
     const user = await insertUser(trx, {
-      role: result.data.role,
+      role,
       phone,
       passwordHash,
       language: body.language,

@@ -4,7 +4,15 @@ import type { NotNull } from 'kysely';
 import type { Database, Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 
-const USER_COLUMNS = ['id', 'role', 'phone', 'language', 'createdAt', 'suspendedAt'] as const;
+const USER_COLUMNS = [
+  'id',
+  'role',
+  'phone',
+  'language',
+  'createdAt',
+  'suspendedAt',
+  'deletedAt',
+] as const;
 
 function selectUsers(db: Database) {
   return db

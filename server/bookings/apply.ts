@@ -35,6 +35,9 @@ export function applyForPosting(
       .executeTakeFirst();
     if (existingApplication && !isRevivable(existingApplication, now)) return existingApplication;
 
+    if (posting.clinicVerified === 'rejected') {
+      throw new ApiError('posting_closed', `The clinic of posting ${postingId} is not approved`);
+    }
     await assertBookable(trx, locks, now);
     if (revision !== undefined && revision !== posting.revision) {
       throw new ApiError(

@@ -46,13 +46,13 @@ function selectApplicationsForUpdate(trx: Transaction) {
   return trx.selectFrom('applications').select(APPLICATION_COLUMNS).orderBy('id').forNoKeyUpdate();
 }
 
-/** Locks a posting's waiting and accepted applications. */
+/** Locks the postings' waiting and accepted applications. */
 export function lockPostingApplications(
   trx: Transaction,
-  postingId: string,
+  postingIds: string[],
 ): Promise<Application[]> {
   return selectApplicationsForUpdate(trx)
-    .where('postingId', '=', postingId)
+    .where('postingId', 'in', postingIds)
     .where('status', 'in', ['applied', 'accepted'])
     .execute();
 }

@@ -1,6 +1,7 @@
 import type { Application } from '@inlay/core/api/applications';
 import type { Transaction } from '../db/connection.ts';
 import { queueNotifications } from '../notifications/queue.ts';
+import { lockWaitingApplications } from './locks.ts';
 import type { ExpiryCause } from './tables.ts';
 
 // The caller holds the locks of the applications that it passes.
@@ -16,6 +17,14 @@ export async function withdrawApplications(
     .set({ status: 'withdrawn' })
     .where('id', 'in', applicationIds)
     .execute();
+}
+
+/** The caller holds the worker's lock. */
+export async function withdrawWaitingApplications(
+  trx: Transaction,
+  workerId: string,
+): Promise<void> {
+  await withdrawApplications(trx, await lockWaitingApplications(trx, { workerId }));
 }
 
 export async function expireApplications(

@@ -2,6 +2,7 @@ import { ERROR_STATUSES, type ErrorCode } from '@inlay/core/errors/codes';
 import {
   getIssueField,
   toFieldErrors,
+  validateInput,
   type FieldError,
   type FieldErrors,
 } from '@inlay/core/errors/field-errors';
@@ -38,4 +39,11 @@ export function createValidationError(error: z.ZodError): ApiError {
     .slice(0, MAX_ISSUES_IN_MESSAGE)
     .map((issue) => `${getIssueField(issue)}: ${issue.message}`);
   return new ApiError('invalid_input', messages.join('; '), toFieldErrors(error));
+}
+
+/** Returns the parsed `input`, or throws 422 with its field errors. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = validateInput(schema, input);
+  if (!result.success) throw createValidationError(result.error);
+  return result.data;
 }

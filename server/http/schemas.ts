@@ -3,10 +3,16 @@ import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 import { ApiError, createValidationError } from './api-error.ts';
 
+/** Clients write an unset query parameter as `date=`. */
+function omitEmptyValues(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 /** Validates requests against their zod schemas, and strips undeclared fields from responses. */
 export function addSchemaCompilers(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (data) => {
-    const result = validateInput(schema, data ?? {});
+    const input: unknown = httpPart === 'querystring' ? omitEmptyValues(data as object) : data;
+    const result = validateInput(schema, input ?? {});
     if (result.success) return { value: result.data };
     if (httpPart === 'params')
       return { error: new ApiError('not_found', 'A path parameter is malformed') };

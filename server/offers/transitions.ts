@@ -9,11 +9,13 @@ import {
 } from '@inlay/core/rules/offers';
 import type { Actor } from '../accounts/sessions.ts';
 import type { AppContext } from '../context.ts';
+import type { Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { queueNotifications } from '../notifications/queue.ts';
 import { getOwnClinic } from '../profiles/clinics.ts';
 import { lockPair } from '../profiles/pair.ts';
 import { getVisibleClinic, getVisiblePair } from '../profiles/visibility.ts';
+import { buildOwnOfferCondition } from './ownership.ts';
 import { getOffer, getPairHistory } from './queries.ts';
 
 const NOTIFICATION_TYPE_BY_ACTION: Record<OfferAction, NotificationType> = {
@@ -75,4 +77,27 @@ export function applyOfferAction(
     await queueNotifications(trx, [{ userId, type, offerId }], now);
     return { ...offer, state };
   });
+}
+
+/** Declines a deleted worker's open offers, or withdraws a deleted clinic's. */
+export async function endOpenOffers(trx: Transaction, actor: Actor, now: Date): Promise<void> {
+  const isWorker = actor.role === 'worker';
+  const offers = await trx
+    .updateTable('offers')
+    .from('clinics')
+    .set({ state: isWorker ? 'declined' : 'withdrawn' })
+    .whereRef('clinics.id', '=', 'offers.clinicId')
+    .where(buildOwnOfferCondition(actor))
+    .where('offers.state', '=', 'sent')
+    .returning(['offers.id as offerId', 'offers.workerId', 'clinics.ownerUserId'])
+    .execute();
+  await queueNotifications(
+    trx,
+    offers.map(({ offerId, workerId, ownerUserId }) =>
+      isWorker
+        ? { userId: ownerUserId, type: 'offer_declined', offerId }
+        : { userId: workerId, type: 'offer_withdrawn', offerId },
+    ),
+    now,
+  );
 }

@@ -1,46 +1,16 @@
 import { issueRecoveryCode } from '../accounts/recovery.ts';
 import { lockActiveUser } from '../accounts/users.ts';
-import { lockWaitingApplications } from '../bookings/locks.ts';
-import { withdrawApplications } from '../bookings/outcomes.ts';
+import { lockWorker } from '../bookings/locks.ts';
+import { withdrawWaitingApplications } from '../bookings/outcomes.ts';
 import type { AppContext } from '../context.ts';
-import type { Transaction } from '../db/connection.ts';
 import { queueNotifications } from '../notifications/queue.ts';
-import { endPosting } from '../postings/manage.ts';
+import { closeClinicPostings } from '../postings/close.ts';
 import { lockPair } from '../profiles/pair.ts';
+import { findWorkerProfile } from '../profiles/workers.ts';
 import { recalculateRatings } from '../reviews/ratings.ts';
 import type { FoundAccount } from './account-lookup.ts';
 import { recordAuditEntry } from './audit.ts';
 import { OperatorError, runOperatorTransaction, type OperatorContext } from './context.ts';
-
-/** Also closes filled postings, which a cancellation would otherwise open again. */
-async function closeUpcomingPostings(trx: Transaction, clinicId: string, now: Date): Promise<void> {
-  await trx
-    .selectFrom('clinics')
-    .select('id')
-    .where('id', '=', clinicId)
-    .forNoKeyUpdate()
-    .execute();
-  const postings = await trx
-    .selectFrom('postings')
-    .select('id')
-    .where('clinicId', '=', clinicId)
-    .where('status', 'in', ['open', 'filled'])
-    .where('startsAt', '>', now.toISOString())
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  for (const posting of postings) await endPosting(trx, posting.id, 'closed', now);
-}
-
-async function withdrawWaitingApplications(trx: Transaction, workerId: string): Promise<void> {
-  await trx
-    .selectFrom('workerProfiles')
-    .select('userId')
-    .where('userId', '=', workerId)
-    .forNoKeyUpdate()
-    .execute();
-  await withdrawApplications(trx, await lockWaitingApplications(trx, { workerId }));
-}
 
 /** Blocks sign-in and new bookings. Booked shifts and owed pay stay as they are. */
 export function suspendAccount(context: OperatorContext, account: FoundAccount, reason: string) {
@@ -50,8 +20,11 @@ export function suspendAccount(context: OperatorContext, account: FoundAccount, 
     if (suspendedAt) throw new OperatorError(`Account ${userId} is already suspended`);
     const now = context.clock.now();
     await trx.updateTable('users').set({ suspendedAt: now }).where('id', '=', userId).execute();
-    if (clinicId) await closeUpcomingPostings(trx, clinicId, now);
-    else await withdrawWaitingApplications(trx, userId);
+    if (clinicId) await closeClinicPostings(trx, clinicId, now);
+    if (await findWorkerProfile(trx, userId)) {
+      await lockWorker(trx, userId);
+      await withdrawWaitingApplications(trx, userId);
+    }
     await queueNotifications(trx, [{ userId, type: 'account_suspended' }], now);
     await recordAuditEntry(trx, { action: 'account_suspended', userIds: [userId], reason });
   });

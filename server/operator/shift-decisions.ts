@@ -1,14 +1,10 @@
 import { shiftOutcomeInput } from '@inlay/core/api/shift-outcomes';
 import type { Shift } from '@inlay/core/api/shifts';
 import type { ShiftStatus } from '@inlay/core/rules/enums';
-import {
-  getConfirmedHours,
-  toActualHours,
-  type ActualHours,
-} from '@inlay/core/rules/shift-outcomes';
-import { hasOpenObjection, hasPendingChange } from '@inlay/core/rules/shifts';
+import { getConfirmedHours, type ActualHours } from '@inlay/core/rules/shift-outcomes';
+import { getExpectedHours, hasOpenObjection, hasPendingChange } from '@inlay/core/rules/shifts';
 import type { Database } from '../db/connection.ts';
-import { createValidationError } from '../http/api-error.ts';
+import { parseInput } from '../http/api-error.ts';
 import { lockShift } from '../shifts/locks.ts';
 import { correctShift } from '../shifts/outcome.ts';
 import { getShift } from '../shifts/queries.ts';
@@ -42,9 +38,8 @@ function applyDecision(
 ): Promise<ShiftWithContacts> {
   return runOperatorTransaction(context, async (trx) => {
     const { shift: previous } = await lockShift(trx, shiftId);
-    const outcome = shiftOutcomeInput.safeParse(buildOutcome(previous));
-    if (!outcome.success) throw createValidationError(outcome.error);
-    await correctShift(trx, shiftId, outcome.data, context.clock.now());
+    const outcome = parseInput(shiftOutcomeInput, buildOutcome(previous));
+    await correctShift(trx, shiftId, outcome, context.clock.now());
     const { shift, contacts } = await getShiftWithContacts(trx, shiftId);
     await recordAuditEntry(trx, {
       action,
@@ -62,7 +57,7 @@ function applyDecision(
 
 /** A value left out comes from the confirmed hours, else the worker's report, else the posting. */
 function fillHours(shift: Shift, hours: Partial<ActualHours>): ActualHours {
-  const defaults = getConfirmedHours(shift) ?? shift.hourReport ?? toActualHours(shift);
+  const defaults = getConfirmedHours(shift) ?? getExpectedHours(shift);
   return {
     actualStart: hours.actualStart ?? defaults.actualStart,
     actualEnd: hours.actualEnd ?? defaults.actualEnd,

@@ -45,6 +45,7 @@ interface OperatorViews {
     waitingSince: string | null;
   };
   waitingClinics: {
+    openPostingCount: number;
     clinicId: string;
     phone: string;
     name: string;

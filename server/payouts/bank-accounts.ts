@@ -1,9 +1,8 @@
 import type { BankAccountInput, MaskedBankAccount } from '@inlay/core/api/bank-accounts';
 import { maskAccountNumber } from '@inlay/core/rules/bank-accounts';
 import { DAY_MS } from '@inlay/core/rules/time';
-import { verifyPassword } from '../accounts/passwords.ts';
+import { lockProvenUser, provePassword } from '../accounts/passwords.ts';
 import { sendSecurityNotice } from '../accounts/security-notices.ts';
-import { lockActiveUser } from '../accounts/users.ts';
 import type { AppContext } from '../context.ts';
 import { createFieldError, createNotFoundError } from '../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
@@ -64,7 +63,7 @@ export async function saveBankAccount(
   input: BankAccountInput,
 ): Promise<MaskedBankAccount> {
   const details = await resolveBankDetails(input);
-  await verifyPassword(context, workerId, input.currentPassword);
+  const proof = await provePassword(context, workerId, input.currentPassword);
   await consumeRateLimit(context, CHANGE_LIMIT, workerId);
   const columns = {
     encryptedDetails: encryptBankDetails(context.settings, workerId, details),
@@ -72,7 +71,7 @@ export async function saveBankAccount(
     updatedAt: context.clock.now(),
   };
   await context.db.transaction().execute(async (trx) => {
-    await lockActiveUser(trx, workerId);
+    await lockProvenUser(trx, proof);
     await trx
       .insertInto('bankAccounts')
       .values({ workerId, ...columns })

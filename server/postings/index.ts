@@ -17,7 +17,11 @@ import { getPostingDetail } from './details.ts';
 import { cancelPosting, closePosting, updatePosting } from './manage.ts';
 import { listOtherDates } from './other-dates.ts';
 import { getOwnPosting, listOwnPostings } from './own-postings.ts';
-import { closeStartedPostings, deleteExpiredPostingRequests } from './sweeps.ts';
+import {
+  closeRejectedClinicPostings,
+  closeStartedPostings,
+  deleteExpiredPostingRequests,
+} from './sweeps.ts';
 
 const CREATE_LIMIT: RateLimit = { name: 'create_postings', maxCount: 600, windowMs: HOUR_MS };
 
@@ -49,5 +53,5 @@ export const postingsFeature: Feature = {
       getOwnPosting(context.db, session.userId, params.id, context.clock.now()),
     ),
   ],
-  sweeps: [closeStartedPostings, deleteExpiredPostingRequests],
+  sweeps: [closeStartedPostings, closeRejectedClinicPostings, deleteExpiredPostingRequests],
 };

@@ -2,12 +2,12 @@ import type { ParsedInput } from '@inlay/core/api/endpoint';
 import type { OwnPosting, updatePostingEndpoint } from '@inlay/core/api/postings';
 import { listPostingActions, type PostingAction } from '@inlay/core/rules/postings';
 import { deleteInvitations } from '../bookings/invitations.ts';
-import { lockPosting, lockPostingApplications } from '../bookings/locks.ts';
-import { expireApplications } from '../bookings/outcomes.ts';
+import { lockPosting } from '../bookings/locks.ts';
 import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { cancelBookedShifts } from '../shifts/cancellation.ts';
+import { endPostings } from './close.ts';
 import { getOwnPosting } from './own-postings.ts';
 import { assertValidSchedule } from './schedule.ts';
 
@@ -44,24 +44,6 @@ function changeOwnPosting(
   });
 }
 
-/** Stops a posting from taking applications. The caller holds the posting's lock. */
-export async function endPosting(
-  trx: Transaction,
-  postingId: string,
-  status: 'closed' | 'cancelled',
-  now: Date,
-): Promise<void> {
-  const applications = await lockPostingApplications(trx, postingId);
-  await trx.updateTable('postings').set({ status }).where('id', '=', postingId).execute();
-  await deleteInvitations(trx, { postingId });
-  await expireApplications(
-    trx,
-    applications.filter((application) => application.status === 'applied'),
-    'closed',
-    now,
-  );
-}
-
 export function updatePosting(
   context: AppContext,
   reference: PostingReference,
@@ -85,7 +67,7 @@ export function closePosting(context: AppContext, reference: PostingReference) {
   return changeOwnPosting(context, reference, async (trx, posting, now) => {
     if (posting.status === 'closed') return;
     assertActionAllowed(posting, 'close', now);
-    await endPosting(trx, posting.id, 'closed', now);
+    await endPostings(trx, [posting.id], 'closed', now);
   });
 }
 
@@ -93,7 +75,7 @@ export function cancelPosting(context: AppContext, reference: PostingReference, 
   return changeOwnPosting(context, reference, async (trx, posting, now) => {
     if (posting.status === 'cancelled') return;
     assertActionAllowed(posting, 'cancel', now);
-    await endPosting(trx, posting.id, 'cancelled', now);
+    await endPostings(trx, [posting.id], 'cancelled', now);
     await cancelBookedShifts(trx, posting.id, reason, now);
   });
 }

@@ -6,13 +6,17 @@ export interface Pair {
   clinicId: string;
 }
 
+export function lockClinic(trx: Transaction, clinicId: string) {
+  return trx
+    .selectFrom('clinics')
+    .select('verified')
+    .where('id', '=', clinicId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
 /** Locks the worker and then the clinic, the order that `bookings/locks.ts` requires. */
 export async function lockPair(trx: Transaction, { workerId, clinicId }: Pair): Promise<void> {
   await lockWorker(trx, workerId);
-  await trx
-    .selectFrom('clinics')
-    .select('id')
-    .where('id', '=', clinicId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockClinic(trx, clinicId);
 }

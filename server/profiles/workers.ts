@@ -2,8 +2,8 @@ import type { ParsedInput } from '@inlay/core/api/endpoint';
 import type { saveProfileEndpoint, WorkerProfile } from '@inlay/core/api/profiles';
 import { sql, type NotNull, type Updateable } from 'kysely';
 import { lockActiveUser } from '../accounts/users.ts';
-import { lockWorker, lockWaitingApplications } from '../bookings/locks.ts';
-import { withdrawApplications } from '../bookings/outcomes.ts';
+import { lockWorker } from '../bookings/locks.ts';
+import { withdrawWaitingApplications } from '../bookings/outcomes.ts';
 import type { Database, Transaction } from '../db/connection.ts';
 import type { Tables } from '../db/tables.ts';
 import { ApiError, createFieldError } from '../http/api-error.ts';
@@ -11,6 +11,10 @@ import { deleteImages } from '../images/storage.ts';
 import { WORKER_SUMMARY_COLUMNS } from './summaries.ts';
 
 type ProfileChanges = Updateable<Tables['workerProfiles']>;
+
+const BANK_ACCOUNT_PATH = sql<string | null>`(
+  select '/me/bank-account' from bank_accounts where worker_id = user_id
+)`;
 
 export function findWorkerProfile(
   db: Database,
@@ -22,6 +26,7 @@ export function findWorkerProfile(
     .select(['homePrefecture', 'selectedPrefecture', 'radiusKm', 'lat', 'lng'])
     .select(['favouriteCount', 'verified', 'rejectionReason'])
     .select(sql<string | null>`'/images/' || licence_image_id`.as('licenceImagePath'))
+    .select(BANK_ACCOUNT_PATH.as('bankRef'))
     .where('userId', '=', userId)
     .where('displayName', 'is not', null)
     .$narrowType<{ displayName: NotNull }>()
@@ -72,7 +77,7 @@ async function prepareQualificationChange(trx: Transaction, workerId: string): P
       `cannot change while shift ${bookedShift.id} is booked`,
     );
   }
-  await withdrawApplications(trx, await lockWaitingApplications(trx, { workerId }));
+  await withdrawWaitingApplications(trx, workerId);
   await updateWorkerProfile(trx, workerId, {
     verified: 'pending',
     rejectionReason: null,

@@ -3,9 +3,12 @@ import { insertBankAccount, SAMPLE_BANK_ACCOUNT } from '@inlay/dev/builders/bank
 import { decryptBankDetails } from '@inlay/server/payouts/bank-details';
 import { describe, expect, test } from 'vitest';
 import banks from 'zengin-code';
+import { bindAccountRequests } from '../support/account-requests.ts';
+import { runInLockOrder } from '../support/lock-queue.ts';
 import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
+const { getMe, preparePasswordChange } = bindAccountRequests(server);
 
 function saveAccount(worker, overrides?) {
   return server.request(worker, 'PUT', '/me/bank-account', {
@@ -21,6 +24,28 @@ async function searchDirectory(path, query) {
 }
 
 describe('saving', () => {
+  test("the profile's bankRef is null until an account is saved", async () => {
+    const worker = await server.createWorker();
+    expect((await getMe(worker)).body.profile.bankRef).toBeNull();
+
+    await saveAccount(worker);
+
+    expect((await getMe(worker)).body.profile.bankRef).toBe('/me/bank-account');
+  });
+
+  test('a password that is replaced during the request saves nothing', async () => {
+    const worker = await server.createWorker();
+    const passwordChange = await preparePasswordChange(worker);
+
+    const [, response] = await runInLockOrder(server, 'select from users', [
+      () => server.request(worker, 'PUT', '/me/password', passwordChange),
+      () => saveAccount(worker),
+    ]);
+
+    expect(response).toMatchObject(buildRefusal(422, 'wrong_password'));
+    expect(await server.runSql('select from bank_accounts')).toEqual([]);
+  });
+
   test('the account is shown masked, with the name as the bank will see it', async () => {
     const worker = await server.createWorker();
 

@@ -58,7 +58,7 @@ describe('availability', () => {
 
   test.each([
     { date: '2027-02-04' },
-    { date: POSTING_DATE, start: '09:00' },
+    { date: POSTING_DATE, end: '00:00' },
     { date: POSTING_DATE, start: '13:00', end: '09:00' },
   ])('%j is refused', async (day) =>
     expect((await updateAvailability({ add: [day] })).status).toBe(422),
@@ -147,4 +147,12 @@ test('an empty day suggests each change that would find postings', async () => {
     { kind: 'wider_radius', count: 1, radiusKm: 30 },
     { kind: 'other_date', count: 1, date: '2027-02-15' },
   ]);
+});
+
+test.each([
+  [{ start: '13:00' }, { start: '13:00', end: '23:59' }],
+  [{ end: '13:00' }, { start: '00:00', end: '13:00' }],
+])('the hours %j extend to the edge of the day', async (hours, expected) => {
+  await updateAvailability({ add: [{ date: POSTING_DATE, ...hours }] });
+  expect(await listMarkedDays()).toMatchObject([expected]);
 });

@@ -54,7 +54,7 @@ describe("after the worker's late cancellation", () => {
     await booking.cancelShift(worker, 'Fever');
   });
 
-  test.each([{ status: 'booked' }, { status: 'completed' }, {}])(
+  test.each([{ status: 'booked' }, { status: 'completed' }])(
     'the proposal %j is refused',
     async (proposed) => {
       expect(await booking.requestChange(proposed)).toMatchObject(
@@ -269,5 +269,33 @@ describe('after a completion worth 5,400 yen', () => {
       pay: 5400,
       objectionResolvedAt: expect.any(String),
     });
+  });
+});
+
+describe('a proposal that leaves fields out', () => {
+  test.each([
+    [{ status: 'cancelled_clinic' }, { status: 'cancelled_clinic', cancelReason: 'Fever' }],
+    [{ cancelReason: 'Exam' }, { status: 'cancelled_worker', cancelReason: 'Exam' }],
+    [{ cancelReason: null }, { status: 'cancelled_worker', cancelReason: null }],
+    [{ status: 'no_show' }, { status: 'no_show', cancelReason: null }],
+  ])('%j on a cancelled shift gives %j', async (proposed, expected) => {
+    await booking.cancelShift(worker, 'Fever');
+    server.setTime(AFTER_SHIFT);
+    await booking.applyChange(proposed);
+    expect(await booking.getShift()).toMatchObject(expected);
+  });
+
+  test('times alone change a completed shift', async () => {
+    server.setTime(AFTER_SHIFT);
+    await booking.completeShift(COMPLETION);
+    await booking.applyChange(buildHours('10:00', '12:30'));
+    expect(await booking.getShift()).toMatchObject({ status: 'completed', pay: 4500 });
+  });
+
+  test('a completion still needs both times', async () => {
+    server.setTime(AFTER_SHIFT);
+    await booking.recordNoShow();
+    const { body } = await booking.requestChange({ status: 'completed', actualStart: '10:00' });
+    expect(body.error.fields).toEqual({ 'proposed.actualEnd': { code: 'required' } });
   });
 });

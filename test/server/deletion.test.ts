@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { bindAccountRequests } from '../support/account-requests.ts';
 import { POSTING_DATE } from '../support/builders.ts';
+import { createCompletedShift } from '../support/completed-shifts.ts';
 import { runInLockOrder } from '../support/lock-queue.ts';
 import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
 
@@ -199,7 +200,46 @@ test('the preview shows booked shifts, owed pay and a missing bank account', asy
   await server.createShift(accounts.worker, posting);
   expect((await server.request(accounts.worker, 'GET', '/me/deletion-preview')).body).toEqual({
     bookedShiftCount: 1,
+    pendingChangeCount: 0,
     owedAmount: 5400,
     hasBankAccount: false,
   });
+});
+
+describe('a pending change request', () => {
+  let shift;
+
+  beforeEach(async () => {
+    shift = await createCompletedShift(server, accounts.worker, accounts.clinic);
+    const body = { shiftId: shift.id, proposed: { status: 'no_show' } };
+    await server.request(accounts.clinic, 'POST', '/change-requests', body);
+  });
+
+  test("shows in the worker's deletion preview", async () => {
+    const { body } = await server.request(accounts.worker, 'GET', '/me/deletion-preview');
+    expect(body.pendingChangeCount).toBe(1);
+  });
+
+  test("is closed unapplied by the worker's deletion", async () => {
+    await deleteAccount(accounts.worker);
+
+    const { body } = await server.request(accounts.clinic, 'GET', `/shifts/${shift.id}`);
+
+    expect(body).toMatchObject({ pay: 5400, changeRequest: { closedAt: expect.any(String) } });
+  });
+});
+
+test.each([
+  ['worker', '**です。青葉歯科の皆さま、ありがとうございました。'],
+  ['clinic', '山田です。**の皆さま、ありがとうございました。'],
+])("a deleted %s's name is masked in review text", async (role, expected) => {
+  const worker = await server.createWorker({ displayName: 'はな', legalName: '山田 花子' });
+  const clinic = await server.createClinic({ name: '青葉歯科' });
+  const { id: shiftId } = await createCompletedShift(server, worker, clinic);
+  const text = '山田です。青葉歯科の皆さま、ありがとうございました。';
+  await server.request(worker, 'POST', '/reviews', { shiftId, stars: 5, text });
+
+  await deleteAccount({ worker, clinic }[role]);
+
+  expect(await listValues('text', 'reviews')).toEqual([expected]);
 });

@@ -86,3 +86,12 @@ test('production settings report everything that is missing', () => {
     /DATABASE_URL: is missing.*SECRET_KEY: is missing.*GATEWAY_MODULE: is missing/s,
   );
 });
+
+test('an empty query parameter counts as left out', async () => {
+  await server.createPosting(await server.createClinic());
+  const url = '/postings?date=&lat=&lng=&radiusKm=&prefecture=&cursor=';
+
+  const { body } = await server.request(await server.createWorker(), 'GET', url);
+
+  expect(body.total).toBe(1);
+});

@@ -20,7 +20,7 @@ const EFFECTS = [
   { name: 'retained', icon: 'archive' },
 ] as const;
 
-function BookedShiftsNotice({ bookedShiftCount }: DeletionPreview) {
+function ShiftsNotice({ message }: { message: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMe().user;
@@ -28,7 +28,7 @@ function BookedShiftsNotice({ bookedShiftCount }: DeletionPreview) {
   return (
     <Notice
       tone="warning"
-      message={t(`account.deletion.booked.${role}`, { count: bookedShiftCount })}
+      message={message}
       action={{
         label: t('account.deletion.viewShifts'),
         onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: tabName })),
@@ -116,13 +116,21 @@ function DeleteButton(preview: DeletionPreview) {
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
+  const { role } = useMe().user;
   const previewQuery = useDeletionPreview();
   return (
     <StackScreen title={t('account.deletion.title')}>
       <QueryContent query={previewQuery}>
         {(preview) => (
           <>
-            {preview.bookedShiftCount > 0 && <BookedShiftsNotice {...preview} />}
+            {preview.bookedShiftCount > 0 && (
+              <ShiftsNotice
+                message={t(`account.deletion.booked.${role}`, { count: preview.bookedShiftCount })}
+              />
+            )}
+            {preview.pendingChangeCount > 0 && (
+              <ShiftsNotice message={t('account.deletion.pendingChanges')} />
+            )}
             {preview.owedAmount > 0 && <OwedPayCard {...preview} />}
             <EffectsCard />
             <DeleteButton {...preview} />

@@ -141,12 +141,18 @@ create view waiting_workers as
   where verified = 'pending' and licence_image_id is not null and deleted_at is null
   order by waiting_since, user_id;
 
+-- A clinic with open postings comes first: it cannot accept their applicants until it is approved.
 create view waiting_clinics as
   select clinics.id as clinic_id, phone, name, prefecture, address_text, lat, lng,
-    verification_requested_at as waiting_since
-  from clinics join users on users.id = owner_user_id
+    verification_requested_at as waiting_since, open_posting_count
+  from clinics
+    join users on users.id = owner_user_id
+    cross join lateral (
+      select count(*) as open_posting_count from postings
+      where clinic_id = clinics.id and status = 'open'
+    ) totals
   where verified = 'pending' and deleted_at is null
-  order by waiting_since, clinic_id;
+  order by open_posting_count = 0, waiting_since, clinic_id;
 
 create view shift_contacts as
   select shifts.id as shift_id, shifts.worker_id, display_name as worker_name,

@@ -99,7 +99,7 @@ export function addClinicCommands(program: Command, commandContext: CommandConte
 
   clinics
     .command('waiting')
-    .description('list the clinics that await a decision, oldest first')
+    .description('list the clinics that await a decision, those with open postings first')
     .addOption(createLimitOption())
     .action(async ({ limit }: { limit: number }) => {
       const { db } = await getContext();
@@ -113,6 +113,7 @@ export function addClinicCommands(program: Command, commandContext: CommandConte
         Clinic: formatContact(clinic.name, clinic.phone),
         Address: `${getPrefectureName(clinic.prefecture, 'ja')} ${clinic.addressText}`,
         Location: `${clinic.lat.toFixed(5)}, ${clinic.lng.toFixed(5)}`,
+        'Open postings': clinic.openPostingCount,
         Since: formatInstant(clinic.waitingSince),
       }));
       terminal.printTable('Clinics waiting', rows, limit);

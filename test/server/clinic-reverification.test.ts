@@ -1,0 +1,59 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
+
+const server = setUpTestServer();
+let clinic;
+let posting;
+let application;
+
+beforeEach(async () => {
+  clinic = await server.createClinic({ verified: 'pending' });
+  posting = await server.createPosting(clinic);
+  application = await server.createApplication(await server.createWorker(), posting);
+});
+
+function acceptApplication() {
+  return server.request(clinic, 'POST', `/applications/${application.id}/accept`);
+}
+
+describe('a clinic that has returned to pending', () => {
+  test('accepts its waiting applicants once it is approved again', async () => {
+    await server.runSweeps();
+    expect(await acceptApplication()).toMatchObject(buildRefusal(422, 'clinic_not_verified'));
+
+    await server.runSql(`update clinics set verified = 'approved'`);
+
+    expect((await acceptApplication()).body.status).toBe('booked');
+  });
+
+  test("comes first in the operator's queue while it has open postings", async () => {
+    await server.createClinic({ verified: 'pending', verificationRequestedAt: '2027-01-01' });
+
+    const queue = await server.runSql('select open_posting_count from waiting_clinics');
+
+    expect(queue).toEqual([{ open_posting_count: 1 }, { open_posting_count: 0 }]);
+  });
+});
+
+describe('a rejected clinic', () => {
+  beforeEach(async () => {
+    await server.runSql(`update clinics set verified = 'rejected', rejection_reason = 'Unlisted'`);
+  });
+
+  test('takes no application, even before the sweep', async () => {
+    const worker = await server.createWorker();
+
+    const response = await server.request(worker, 'POST', '/applications', {
+      postingId: posting.id,
+    });
+
+    expect(response).toMatchObject(buildRefusal(409, 'posting_closed'));
+  });
+
+  test('has its postings closed and its waiting applications expired', async () => {
+    await server.runSweeps();
+
+    expect(await server.runSql('select status from postings')).toEqual([{ status: 'closed' }]);
+    expect(await server.runSql('select status from applications')).toEqual([{ status: 'expired' }]);
+  });
+});
