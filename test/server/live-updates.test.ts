@@ -83,6 +83,29 @@ test('a message refreshes its recipient and no other account', async () => {
   expect(otherClient.topics).toEqual([]);
 });
 
+test("events sent by a client neither join another account's room nor reach it", async () => {
+  const workerClient = await connectClient(worker);
+  const otherClient = await connectClient(await server.createClinic());
+  otherClient.socket.emit('join', worker.userId);
+  otherClient.socket.emit('refresh', 'all');
+  otherClient.socket.emit('posting_changed', {});
+  await flushEvents(otherClient);
+
+  await sendMessageToWorker();
+  await Promise.all([workerClient, otherClient].map(flushEvents));
+
+  expect(otherClient.topics).toEqual([]);
+  expect(workerClient.topics).not.toContain('all');
+});
+
+test('a socket that sends over 1 KiB is disconnected', async () => {
+  const { socket } = await connectClient(worker);
+
+  socket.emit('refresh', 'a'.repeat(1024));
+
+  await expect.poll(() => socket.connected, WAIT_OPTIONS).toBe(false);
+});
+
 test('a read mark refreshes the sender', async () => {
   const { id, threadShiftId } = await sendMessageToWorker();
   const sender = await connectClient(clinic);

@@ -100,10 +100,10 @@ export const PROFILE_SCENARIOS = {
     params: { bankCode: SAMPLE_BANK_ACCOUNT.bankCode },
     query: { search: 'し' },
   }),
-  'GET /me/bank-account': async (server) => {
-    const account = await server.createWorker();
-    await insertBankAccount(server.context, account);
-    return { account };
+  'GET /me/bank-account': async (server, { worker }) => {
+    const { status } = await server.request(worker, 'GET', '/me/bank-account');
+    if (status === 404) await insertBankAccount(server.context, worker);
+    return {};
   },
   'PUT /me/bank-account': async (server) => {
     const account = await server.createWorker();

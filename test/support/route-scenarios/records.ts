@@ -22,6 +22,10 @@ export function createUser(server, role) {
   return role === 'worker' ? server.createWorker() : server.createClinic();
 }
 
+export async function createParties(server) {
+  return { worker: await server.createWorker(), clinic: await server.createClinic() };
+}
+
 /** Returns the body of a setup request, which must succeed. */
 export async function sendSetupRequest(server, account, method, url, body?) {
   const response = await server.request(account, method, url, body);
