@@ -52,7 +52,7 @@ export function lockPostingApplications(
   postingIds: string[],
 ): Promise<Application[]> {
   return selectApplicationsForUpdate(trx)
-    .where('postingId', 'in', postingIds)
+    .where((eb) => eb('postingId', '=', eb.fn.any(eb.val(postingIds))))
     .where('status', 'in', ['applied', 'accepted'])
     .execute();
 }

@@ -49,6 +49,10 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, Text>
     en: ['You have a shift coming up'],
     ja: ['勤務の予定が近づいています'],
   },
+  clinic_details_changed: {
+    en: ["A clinic's name or address has changed", 'Check where your shift is before you go.'],
+    ja: ['勤務先の医院情報が変更されました', '勤務の前に医院名と住所をご確認ください。'],
+  },
   shift_cancelled: {
     en: ['A shift was cancelled'],
     ja: ['勤務がキャンセルされました'],

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { lockPostingApplications } from '../bookings/locks.ts';
 import { expireApplications } from '../bookings/outcomes.ts';
 import type { Transaction } from '../db/connection.ts';
@@ -10,10 +11,10 @@ export async function endPostings(
   status: 'closed' | 'cancelled',
   now: Date,
 ): Promise<void> {
-  if (postingIds.length === 0) return;
+  const anyPostingId = trx.fn.any(sql.val(postingIds));
   const applications = await lockPostingApplications(trx, postingIds);
-  await trx.updateTable('postings').set({ status }).where('id', 'in', postingIds).execute();
-  await trx.deleteFrom('invitations').where('postingId', 'in', postingIds).execute();
+  await trx.updateTable('postings').set({ status }).where('id', '=', anyPostingId).execute();
+  await trx.deleteFrom('invitations').where('postingId', '=', anyPostingId).execute();
   await expireApplications(
     trx,
     applications.filter((application) => application.status === 'applied'),

@@ -1,5 +1,6 @@
 import type { ParsedInput } from '@inlay/core/api/endpoint';
 import type { Clinic, saveClinicEndpoint } from '@inlay/core/api/profiles';
+import { DAY_MS } from '@inlay/core/rules/time';
 import { hasVerifiedDetailChanged } from '@inlay/core/rules/verification';
 import { expressionBuilder, type NotNull } from 'kysely';
 import { lockActiveUser } from '../accounts/users.ts';
@@ -7,7 +8,12 @@ import type { AppContext } from '../context.ts';
 import type { Database, Transaction } from '../db/connection.ts';
 import type { Tables } from '../db/tables.ts';
 import { ApiError } from '../http/api-error.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
+import { queueNotifications } from '../notifications/queue.ts';
 import { CLINIC_SUMMARY_COLUMNS } from './summaries.ts';
+
+/** Each change notifies the booked workers. */
+const CHANGE_LIMIT: RateLimit = { name: 'clinic_changes', maxCount: 30, windowMs: DAY_MS };
 
 function selectOwnClinic(db: Database, ownerUserId: string) {
   return db
@@ -54,11 +60,31 @@ export function assertClinicApproved(clinic: Pick<Clinic, 'id' | 'verified'>): v
   }
 }
 
+/** Notifies each booked worker once, about their next shift, so that none goes to the former address. */
+async function notifyBookedWorkers(trx: Transaction, clinicId: string, now: Date): Promise<void> {
+  const shifts = await trx
+    .selectFrom('shifts')
+    .distinctOn('workerId')
+    .select(['id as shiftId', 'workerId as userId'])
+    .where('clinicId', '=', clinicId)
+    .where('status', '=', 'booked')
+    .where('startsAt', '>', now.toISOString())
+    .orderBy('workerId')
+    .orderBy('startsAt')
+    .execute();
+  await queueNotifications(
+    trx,
+    shifts.map((shift) => ({ ...shift, type: 'clinic_details_changed' })),
+    now,
+  );
+}
+
 export function saveClinic(
-  { db, clock }: AppContext,
+  context: AppContext,
   ownerUserId: string,
   body: ParsedInput<typeof saveClinicEndpoint>['body'],
 ) {
+  const { db, clock } = context;
   return db.transaction().execute(async (trx) => {
     await lockActiveUser(trx, ownerUserId);
     const details = { ...body, verificationRequestedAt: clock.now() };
@@ -74,6 +100,8 @@ export function saveClinic(
       .set({ ...details, verified: 'pending', rejectionReason: null })
       .where('id', '=', clinic.id)
       .execute();
+    await consumeRateLimit(context, CHANGE_LIMIT, clinic.id, { trx });
+    await notifyBookedWorkers(trx, clinic.id, clock.now());
     return getOwnClinic(trx, ownerUserId);
   });
 }

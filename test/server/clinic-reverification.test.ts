@@ -57,3 +57,17 @@ describe('a rejected clinic', () => {
     expect(await server.runSql('select status from applications')).toEqual([{ status: 'expired' }]);
   });
 });
+
+test('a changed address notifies each booked worker once', async () => {
+  const worker = await server.createWorker();
+  for (const date of ['2027-02-15', '2027-02-16']) {
+    await server.createShift(worker, await server.createPosting(clinic, { date }));
+  }
+  const { body: me } = await server.request(clinic, 'GET', '/me');
+  const details = { ...me.clinic, addressText: '2-2 Sample, Chiyoda' };
+
+  await server.request(clinic, 'PUT', '/me/clinic', details);
+  await server.request(clinic, 'PUT', '/me/clinic', details);
+
+  expect(await server.listNotificationTypes(worker)).toEqual(['clinic_details_changed']);
+});

@@ -21,9 +21,10 @@ function addDecisionCommands(parent: Command, role: UserRole, commandContext: Co
     const accounts = await setVerification(context, role, userIds, result);
     commandContext.terminal.printTable(
       `Accounts ${result.verified}`,
-      accounts.map(({ userId, name, phone }) => ({
+      accounts.map(({ userId, name, phone, qualification, addressText }) => ({
         'User id': userId,
         Account: formatContact(name, phone),
+        Details: qualification ?? addressText,
       })),
     );
   }
