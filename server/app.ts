@@ -5,6 +5,7 @@ import type { AppContext } from './context.ts';
 import { FEATURES } from './features.ts';
 import { addAccessControl } from './http/access.ts';
 import { addErrorHandlers, sendError } from './http/error-handlers.ts';
+import { addJsonParser } from './http/json-parser.ts';
 import { addOpenApi } from './http/openapi.ts';
 import { RequestLogController } from './http/request-log.ts';
 import { registerRoute } from './http/route.ts';
@@ -41,6 +42,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     done();
   });
 
+  addJsonParser(app);
   addSchemaCompilers(app);
   addErrorHandlers(app);
   addAccessControl(app, context);

@@ -90,7 +90,7 @@ export const verifyCodeEndpoint = defineEndpoint({
   }),
 });
 
-export const ticketField = z.string().min(1).max(100);
+export const ticketField = storableText.min(1).max(100);
 
 export const signInEndpoint = defineEndpoint({
   method: 'POST',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { UserRole } from '../rules/enums.ts';
-import { createIntegerField, idField } from './fields.ts';
+import { createIntegerField, idField, storableText } from './fields.ts';
 
 /** One HTTP call. The server's validation and the app's typed calls both derive from it. */
 export interface Endpoint {
@@ -44,7 +44,7 @@ export const emptyResponse = z.object({});
 export const MAX_PAGE_SIZE = 100;
 
 export const pageQuery = z.object({
-  cursor: z.string().max(500).optional(),
+  cursor: storableText.max(500).optional(),
   limit: createIntegerField({ min: 1, max: MAX_PAGE_SIZE }).default(20),
 });
 export type PageQuery = z.output<typeof pageQuery>;

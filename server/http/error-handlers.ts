@@ -11,6 +11,9 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
       `Request body exceeds ${request.routeOptions.bodyLimit} bytes`,
     );
   }
+  // Fastify's message for this error repeats the whole URL.
+  if (error.code === 'FST_ERR_MAX_PARAM_LENGTH')
+    return new ApiError('not_found', 'A path parameter is too long');
   // Fastify's own refusals: malformed JSON, an unsupported content type, a malformed URL.
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('invalid_input', error.message);

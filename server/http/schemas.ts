@@ -23,12 +23,4 @@ export function addSchemaCompilers(app: FastifyInstance): void {
       (data) =>
         JSON.stringify(schema.parse(data)),
   );
-
-  // Fastify refuses an empty body labelled as JSON, which many clients send with a plain POST.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => parseJson(request, body || '{}', done),
-  );
 }
