@@ -7,16 +7,21 @@ import {
   OFFER_TRANSITIONS,
   type OfferAction,
 } from '@inlay/core/rules/offers';
+import { DAY_MS } from '@inlay/core/rules/time';
 import type { Actor } from '../accounts/sessions.ts';
 import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
 import { queueNotifications } from '../notifications/queue.ts';
 import { getOwnClinic } from '../profiles/clinics.ts';
 import { lockPair } from '../profiles/pair.ts';
 import { getVisibleClinic, getVisiblePair } from '../profiles/visibility.ts';
 import { buildOwnOfferCondition } from './ownership.ts';
 import { getOffer, getPairHistory } from './queries.ts';
+
+/** Sending and withdrawing an offer each notify the worker. */
+const OFFER_LIMIT: RateLimit = { name: 'offers_per_worker', maxCount: 10, windowMs: DAY_MS };
 
 const NOTIFICATION_TYPE_BY_ACTION: Record<OfferAction, NotificationType> = {
   accept: 'offer_accepted',
@@ -25,10 +30,11 @@ const NOTIFICATION_TYPE_BY_ACTION: Record<OfferAction, NotificationType> = {
 };
 
 export function sendOffer(
-  { db, clock }: AppContext,
+  context: AppContext,
   actor: Actor,
   { workerId, type, note }: ParsedInput<typeof sendOfferEndpoint>['body'],
 ): Promise<Offer> {
+  const { db, clock } = context;
   return db.transaction().execute(async (trx) => {
     await lockPair(trx, await getVisiblePair(trx, actor.userId, workerId));
     // Read again: either account can be deleted while the locks are awaited.
@@ -44,6 +50,7 @@ export function sendOffer(
     }
 
     const now = clock.now();
+    await consumeRateLimit(context, OFFER_LIMIT, `${clinic.id} ${workerId}`, { trx });
     const { id: offerId } = await trx
       .insertInto('offers')
       .values({ ...pair, type, note, state: 'sent', createdAt: now })

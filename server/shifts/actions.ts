@@ -2,13 +2,18 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Shift } from '@inlay/core/api/shifts';
 import { hasOutcome, type ActualHours } from '@inlay/core/rules/shift-outcomes';
 import { CANCEL_ACTIONS, SHIFT_TRANSITIONS } from '@inlay/core/rules/shifts';
+import { DAY_MS } from '@inlay/core/rules/time';
 import type { Actor } from '../accounts/sessions.ts';
 import type { AppContext } from '../context.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
 import { assertActionAllowed, runWithShiftLocks, type ShiftTransaction } from './locks.ts';
 import { notifyParty } from './notifications.ts';
 import { assertHoursPossible } from './outcome-checks.ts';
 import { applyOutcome } from './outcome.ts';
 import { getShift } from './queries.ts';
+
+/** Each changed report notifies the clinic. */
+const REPORT_LIMIT: RateLimit = { name: 'hour_reports_per_shift', maxCount: 20, windowMs: DAY_MS };
 
 // Repeating a call that has succeeded changes nothing and returns the shift, so a retry is safe.
 
@@ -70,6 +75,7 @@ export function reportHours(
     if (isDeepStrictEqual(shift.hourReport, hours)) return;
     assertActionAllowed(transaction, actor, 'reportHours');
     await assertHoursPossible(transaction, hours);
+    await consumeRateLimit(context, REPORT_LIMIT, shiftId, { trx });
     await trx.updateTable('shifts').set({ hourReport: hours }).where('id', '=', shiftId).execute();
     await notifyParty(transaction, 'clinic', 'hours_reported');
   });
