@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Linking } from 'react-native';
 import { App } from '@/App';
 import { createCrashlyticsReporter } from '@/device/crashlyticsReporter';
+import { deleteCachedFile } from '@/device/deleteCachedFile';
 import { NativeDateTimePicker } from '@/device/NativeDateTimePicker';
 import { NativeMap } from '@/device/NativeMap';
 import { createNativePushService } from '@/device/nativePushService';
@@ -18,6 +19,7 @@ const services: DeviceServices = {
   crashReporter: createCrashlyticsReporter(),
   pushService: createNativePushService(),
   openSystemSettings: () => Linking.openSettings(),
+  deleteLocalFile: deleteCachedFile,
   ClinicMap: NativeMap,
   DateTimePicker: NativeDateTimePicker,
   SheetTextInput: BottomSheetTextInput,

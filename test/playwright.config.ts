@@ -1,17 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-function findChromium() {
-  const directories = process.env.PATH.split(delimiter);
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-    directories.map((directory) => join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
+import { getLaunchOptions } from './support/chromium.ts';
 
 export default defineConfig({
   globalSetup: './support/export-web-app.ts',
@@ -25,7 +13,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     viewport: { width: 390, height: 844 },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     { name: 'journeys', testDir: './journeys' },

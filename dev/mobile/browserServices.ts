@@ -16,6 +16,7 @@ export const browserServices: DeviceServices = {
   crashReporter: { recordError: (error) => console.warn('Crash report:', error) },
   pushService: localPushService,
   openSystemSettings: async () => console.info("On a phone this opens the app's system settings."),
+  deleteLocalFile: (uri) => URL.revokeObjectURL(uri),
   ClinicMap: PlottedMap,
   DateTimePicker: TypedDateTimePicker,
   SheetTextInput: TextInput,

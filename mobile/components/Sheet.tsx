@@ -5,15 +5,24 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useEffectEvent, useRef, type PropsWithChildren } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { colors, radii, spacing } from '@/constants/theme';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { registerOpenSheet } from '@/store/sheets';
 
 export const InsideSheetContext = createContext(false);
 
@@ -65,6 +74,8 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // Undefined for a sheet that is opened from another sheet.
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
 
   async function requestClose() {
@@ -72,7 +83,13 @@ export function Sheet({
   }
   const handleBackPress = useEffectEvent(requestClose);
 
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return registerOpenSheet();
+  }, []);
+  // A screen opened from a notification would otherwise appear under the sheet.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   // Subscribed once: Android calls the latest listener first, which must be the top sheet's.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -95,7 +112,8 @@ export function Sheet({
       backdropComponent={hasUnsavedInput ? InertBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      onDismiss={onClose}
+      // The library also reports the dismissal that follows an unmount, when the ref is null.
+      onDismiss={() => modalRef.current && onClose()}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column

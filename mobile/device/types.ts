@@ -32,6 +32,7 @@ export interface DeviceServices {
   crashReporter: CrashReporter;
   pushService: PushService;
   openSystemSettings(): Promise<void>;
+  deleteLocalFile(uri: string): void;
   ClinicMap: ComponentType<ClinicMapProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that moves its bottom sheet above the keyboard. */

@@ -1,6 +1,7 @@
 import type { ImageKind } from '@inlay/core/rules/images';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
+import { useDeviceServices } from '@/device/DeviceServicesContext';
 import { pickImage, type PickedImage } from '@/device/imagePicker';
 import {
   addClinicPhoto,
@@ -12,8 +13,9 @@ import { showToast } from '@/store/toast';
 
 /** `onPick` is not called if the user cancels or the file is no image. */
 export function usePickImage(kind: ImageKind, onPick: (image: PickedImage) => void) {
+  const { deleteLocalFile } = useDeviceServices();
   return useMutation({
-    mutationFn: () => pickImage(kind),
+    mutationFn: () => pickImage(kind, deleteLocalFile),
     meta: { isErrorHandled: true },
     onSuccess(image) {
       if (image) onPick(image);

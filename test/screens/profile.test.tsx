@@ -66,6 +66,16 @@ describe('the verification form', () => {
     ]);
   });
 
+  test('leaves no copy of the image on the phone', async () => {
+    const { services } = await openVerification();
+    await submitLicence();
+
+    expect(services.deleteLocalFile.mock.calls).toEqual([
+      ['file:///photo.jpg'],
+      ['file:///photo.heic'],
+    ]);
+  });
+
   test('keeps its input when the server refuses the image', async () => {
     const { api } = await openVerification();
     const fields = { image: { code: 'image_unreadable' } };

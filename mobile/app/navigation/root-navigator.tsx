@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
@@ -7,6 +6,7 @@ import { TabNavigator } from '@/app/navigation/tab-navigator';
 import type { Audience, RootParams } from '@/app/navigation/types';
 import { Column } from '@/components/Layout';
 import { QueryFallback } from '@/components/QueryFallback';
+import { SheetHost } from '@/components/shell/SheetHost';
 import { colors } from '@/constants/theme';
 import { useMeQuery } from '@/hooks/useMe';
 import { useSessionStore } from '@/store/session';
@@ -21,7 +21,7 @@ function AudienceNavigator({ audience }: { audience: Audience }) {
   const screens = SCREENS.filter((screen) => screen.audiences.includes(audience));
   return (
     <NavigationContainer key={audience} theme={THEME} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {(audience === 'worker' || audience === 'clinic') && (
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -31,7 +31,7 @@ function AudienceNavigator({ audience }: { audience: Audience }) {
             <Stack.Screen key={name} name={name} component={component as ComponentType} />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -42,7 +42,7 @@ export function DocumentImageField({ label, hint, storedImageId }: DocumentImage
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      {value && <Image {...previewProps} source={value.uri} />}
+      {value && <Image {...previewProps} source={`data:image/jpeg;base64,${value.base64}`} />}
       {!value && storedImageId !== null && (
         <ServerImage {...previewProps} imageId={storedImageId} />
       )}

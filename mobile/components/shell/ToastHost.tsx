@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -12,6 +13,7 @@ const LONG_DURATION_MS = 7000;
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
 
   useEffect(() => {
     if (!toast) return;
@@ -38,7 +40,7 @@ export function ToastHost() {
         styles.toast,
         isError && styles.error,
         !action && styles.passive,
-        { bottom: insets.bottom + sizes.bar + spacing.xl },
+        { bottom: Math.max(insets.bottom, keyboardHeight) + sizes.bar + spacing.xl },
       ]}
     >
       <AppText variant="label" color="onBrand" style={styles.message}>

@@ -61,6 +61,7 @@ export async function renderApp({ me, answers = {}, services: serviceOverrides =
     crashReporter: { recordError: jest.fn() },
     pushService: localPushService,
     openSystemSettings: jest.fn(),
+    deleteLocalFile: jest.fn(),
     ClinicMap: View,
     DateTimePicker: TypedDateTimePicker,
     SheetTextInput: TextInput,
