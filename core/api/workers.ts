@@ -43,7 +43,7 @@ export type WageSuggestion = z.output<typeof wageSuggestionSchema>;
 export const getWageSuggestionEndpoint = defineEndpoint({
   method: 'GET',
   path: '/me/wage-suggestion',
-  summary: 'Get a suggested desired wage, or null if too few clinics nearby have postings.',
+  summary: 'Get a suggested desired wage, or null if there are too few postings nearby.',
   access: 'worker',
   response: z.object({ suggestion: wageSuggestionSchema.nullable() }),
 });

@@ -24,6 +24,14 @@ const EXPIRY_LEAD_MS = 2 * HOUR_MS;
 /** Shifts in these statuses occupy the worker's time and one of the posting's seats. */
 export const ACTIVE_SHIFT_STATUSES: readonly ShiftStatus[] = ['booked', 'completed'];
 
+export const APPLICATION_STATUS_BY_SHIFT_STATUS: Record<ShiftStatus, ApplicationStatus> = {
+  booked: 'accepted',
+  completed: 'accepted',
+  no_show: 'accepted',
+  cancelled_worker: 'withdrawn',
+  cancelled_clinic: 'declined',
+};
+
 /**
  * An unanswered application expires 2 hours before the start. One made after that lasts until the
  * start; otherwise a posting made 30 minutes ahead could never be filled.
@@ -40,7 +48,7 @@ export function getApplicationExpiry(
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
 const LATE_REMINDER_LEAD_MS = 30 * MINUTE_MS;
 const EARLIEST_REMINDER_TIME = '08:00';
-const EVENING_REMINDER_TIME = '18:00';
+export const EVENING_REMINDER_TIME = '18:00';
 
 /**
  * Returns when to remind the clinic of an unanswered application: 2 hours before it expires, or the

@@ -20,7 +20,7 @@ export const MAX_REASON_LENGTH = 500;
 export const WAGE_RANGE = { min: 1000, max: 20_000 };
 export const HEADCOUNT_RANGE = { min: 1, max: 10 };
 
-interface Schedule {
+export interface Schedule {
   date: string;
   start: string;
 }

@@ -1,5 +1,6 @@
 import type { ShiftStatus } from './enums.ts';
 import { calculatePay, type WorkPeriod } from './pay.ts';
+import type { Schedule } from './postings.ts';
 import { HOUR_MS, toInstant } from './time.ts';
 
 /** A worker's cancellation with less notice than this goes on their record. */
@@ -83,11 +84,6 @@ export function resolveOutcome(
     pay: calculateOutcomePay(shift.wage, outcome),
     cancelledAt: isCancelled(outcome.status) ? (shift.cancelledAt ?? now.toISOString()) : null,
   };
-}
-
-interface Schedule {
-  date: string;
-  start: string;
 }
 
 /** The last instant at which a worker's cancellation stays off their record. */

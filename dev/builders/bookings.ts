@@ -1,6 +1,10 @@
-import { getApplicationExpiry } from '@inlay/core/rules/applications';
+import {
+  APPLICATION_STATUS_BY_SHIFT_STATUS,
+  getApplicationExpiry,
+} from '@inlay/core/rules/applications';
 import type { ApplicationStatus, ShiftStatus } from '@inlay/core/rules/enums';
 import { calculatePay } from '@inlay/core/rules/pay';
+import { isCancelled } from '@inlay/core/rules/shift-outcomes';
 import { addDaysToDate, getJapanDate } from '@inlay/core/rules/time';
 import { countTakenSeats } from '@inlay/server/bookings/seats';
 import type { Tables } from '@inlay/server/db/tables';
@@ -68,14 +72,6 @@ export function insertApplication(
     .executeTakeFirstOrThrow();
 }
 
-const APPLICATION_STATUS_BY_SHIFT_STATUS: Record<ShiftStatus, ApplicationStatus> = {
-  booked: 'accepted',
-  completed: 'accepted',
-  no_show: 'accepted',
-  cancelled_worker: 'withdrawn',
-  cancelled_clinic: 'declined',
-};
-
 type ShiftOptions = Partial<Insertable<Tables['shifts']>>;
 
 function getOutcomeDefaults(
@@ -93,7 +89,7 @@ function getOutcomeDefaults(
       payoutStatus: 'pending',
     };
   }
-  return status.startsWith('cancelled') ? { cancelReason: 'Sample reason', cancelledAt: now } : {};
+  return isCancelled(status) ? { cancelReason: 'Sample reason', cancelledAt: now } : {};
 }
 
 /** Inserts a shift with its application, and fills the posting if that took its last seat. */

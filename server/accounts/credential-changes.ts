@@ -10,8 +10,7 @@ import { consumeCode } from './challenges.ts';
 import { createExpiredCodeError } from './codes.ts';
 import { hashPassword, lockProvenUser, provePassword } from './passwords.ts';
 import { sendSecurityNotice } from './security-notices.ts';
-import type { Session } from './sessions.ts';
-import { deleteOtherSessions } from './user-sessions.ts';
+import { deleteOtherSessions, type Session } from './sessions.ts';
 
 type PhoneChange = ParsedInput<typeof changePhoneEndpoint>['body'];
 type PasswordChange = ParsedInput<typeof changePasswordEndpoint>['body'];

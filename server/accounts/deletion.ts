@@ -11,8 +11,7 @@ import { closePendingChanges, countPendingChanges } from '../shifts/change-reque
 import { isOwnShift } from '../shifts/queries.ts';
 import { revokeAccountCodes } from './account-codes.ts';
 import { eraseIdentity } from './anonymisation.ts';
-import type { Actor } from './sessions.ts';
-import { deleteAllSessions } from './user-sessions.ts';
+import { deleteAllSessions, type Actor } from './sessions.ts';
 import { lockActiveUser } from './users.ts';
 
 async function countBookedShifts(db: Database, actor: Actor): Promise<number> {

@@ -31,10 +31,14 @@ import { deleteAccount, getDeletionPreview } from './deletion.ts';
 import { removeEmail, requestEmailCode, verifyEmail } from './email.ts';
 import { requestRecoveryCode, resetPassword } from './recovery.ts';
 import { retrySecurityNotices } from './security-notices.ts';
-import { deleteSession } from './sessions.ts';
+import {
+  countOtherSessions,
+  deleteOtherSessions,
+  deleteSession,
+  deleteSessionByHash,
+} from './sessions.ts';
 import { exchangeCodeForTicket, signIn } from './sign-in.ts';
 import { deleteExpiredCredentials } from './sweeps.ts';
-import { countOtherSessions, deleteOtherSessions, deleteSessionByHash } from './user-sessions.ts';
 import { getUser, saveLanguage } from './users.ts';
 
 const signInRoutes = [

@@ -14,9 +14,8 @@ import {
 } from './account-codes.ts';
 import { hashPassword, resetPasswordAttempts } from './passwords.ts';
 import { sendSecurityNotice } from './security-notices.ts';
-import { createSession } from './sessions.ts';
+import { createSession, deleteAllSessions } from './sessions.ts';
 import { consumeTicket, createExpiredTicketError, getTicketPhone } from './tickets.ts';
-import { deleteAllSessions } from './user-sessions.ts';
 import { assertNotSuspended, findUserByPhone, lockActiveUser } from './users.ts';
 
 // A forgotten password takes an SMS code and a recovery code: the SIM alone must not open an account.

@@ -1,12 +1,7 @@
 import { ACTIVE_SHIFT_STATUSES } from '@inlay/core/rules/applications';
-import {
-  addDaysToDate,
-  getJapanDate,
-  getJapanTime,
-  toInstant,
-  type DatedTimeRange,
-} from '@inlay/core/rules/time';
+import { getJapanDate, getJapanTime, type DatedTimeRange } from '@inlay/core/rules/time';
 import type { Database } from '../db/connection.ts';
+import { buildDateCondition } from '../db/date-range.ts';
 
 export function toDatedTimeRange(shift: { startsAt: string; endsAt: string }): DatedTimeRange {
   const startsAt = new Date(shift.startsAt);
@@ -28,8 +23,7 @@ export async function listBookedRanges(
     .select(['startsAt', 'endsAt'])
     .where('workerId', '=', workerId)
     .where('status', 'in', ACTIVE_SHIFT_STATUSES)
-    .where('startsAt', '>=', toInstant(date, '00:00').toISOString())
-    .where('startsAt', '<', toInstant(addDaysToDate(date, 1), '00:00').toISOString())
+    .where(buildDateCondition('startsAt', date))
     .execute();
   return shifts.map(toDatedTimeRange);
 }

@@ -1,6 +1,6 @@
 const BATCH_SIZE = 1000;
 
-/** Calls `processBatch`, which returns its row count, until a batch comes back short. */
+/** Calls `processBatch`, which returns its row count, until that is below `batchSize`. */
 export async function processInBatches(
   processBatch: (batchSize: number) => Promise<number>,
 ): Promise<void> {

@@ -11,7 +11,7 @@ function createMigration(script: string): Migration {
   };
 }
 
-/** Brings the database to the latest schema. Instances that start together take turns. */
+/** Brings the database to the latest schema. An advisory lock serializes concurrent runs. */
 export async function migrateDatabase(connectionString: string): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [name, createMigration(script)]),

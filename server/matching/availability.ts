@@ -3,6 +3,7 @@ import type { ParsedInput } from '@inlay/core/api/endpoint';
 import type { AvailableDay } from '@inlay/core/rules/matching';
 import { findDateViolation, MAX_LEAD_DAYS } from '@inlay/core/rules/postings';
 import { getJapanDate } from '@inlay/core/rules/time';
+import { lockActiveUser } from '../accounts/users.ts';
 import type { AppContext } from '../context.ts';
 import type { Database } from '../db/connection.ts';
 import { createFieldError } from '../http/api-error.ts';
@@ -42,12 +43,7 @@ export async function updateAvailability(
 
   await db.transaction().execute(async (trx) => {
     // Two phones that write the same days in different orders would otherwise deadlock.
-    await trx
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', workerId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockActiveUser(trx, workerId);
     if (remove.length > 0) {
       await trx
         .deleteFrom('availabilities')

@@ -1,8 +1,9 @@
 import type { ScheduleEntry } from '@inlay/core/api/calendar';
 import { ACTIVE_SHIFT_STATUSES } from '@inlay/core/rules/applications';
-import { getMonthRange, toInstant } from '@inlay/core/rules/time';
+import { getMonthRange } from '@inlay/core/rules/time';
 import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
+import { buildDateCondition } from '../db/date-range.ts';
 
 export function listScheduleEntries(
   { db, clock }: AppContext,
@@ -33,8 +34,7 @@ export function listScheduleEntries(
     ])
     .where('shifts.workerId', '=', workerId)
     .where('shifts.status', 'in', ACTIVE_SHIFT_STATUSES)
-    .where('shifts.startsAt', '>=', toInstant(from, '00:00').toISOString())
-    .where('shifts.startsAt', '<=', toInstant(to, '23:59').toISOString());
+    .where(buildDateCondition('shifts.startsAt', from, to));
 
   const waitingApplications = monthPostings
     .innerJoin('applications', 'applications.postingId', 'postings.id')

@@ -4,7 +4,7 @@ import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
 import { buildMatchCondition } from '../matching/predicates.ts';
 
-/** Older new-posting entries are deleted, so that they never bury the rest of a worker's list. */
+/** Older new-posting entries are deleted, so that they do not displace a worker's other notifications. */
 const MAX_NOTICES_PER_WORKER = 3;
 
 export interface PostingNotice {

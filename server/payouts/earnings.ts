@@ -1,9 +1,9 @@
 import { EARNINGS_MONTH_COUNT, type Earnings } from '@inlay/core/api/earnings';
-import { addMonthsToMonth } from '@inlay/core/rules/time';
+import { addMonthsToMonth, getMonthRange } from '@inlay/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../db/connection.ts';
+import { buildDateCondition } from '../db/date-range.ts';
 import { getOwedPay } from './ledger.ts';
-import { getMonthStart } from './statements.ts';
 
 async function listMonthlyEarnings(db: Database, workerId: string, lastMonth: string) {
   const firstMonth = addMonthsToMonth(lastMonth, 1 - EARNINGS_MONTH_COUNT);
@@ -15,8 +15,9 @@ async function listMonthlyEarnings(db: Database, workerId: string, lastMonth: st
       sql<number>`sum(paid_amount)`.as('paidAmount'),
     ])
     .where('workerId', '=', workerId)
-    .where('startsAt', '>=', getMonthStart(firstMonth))
-    .where('startsAt', '<', getMonthStart(addMonthsToMonth(lastMonth, 1)))
+    .where(
+      buildDateCondition('startsAt', getMonthRange(firstMonth).from, getMonthRange(lastMonth).to),
+    )
     .groupBy('month')
     .execute();
   return Array.from({ length: EARNINGS_MONTH_COUNT }, (_, index) => {

@@ -1,12 +1,13 @@
 import type { Statement } from '@inlay/core/api/earnings';
 import type { PageQuery } from '@inlay/core/api/endpoint';
 import type { UserRole } from '@inlay/core/rules/enums';
-import { addMonthsToMonth, toInstant } from '@inlay/core/rules/time';
+import { getMonthRange } from '@inlay/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from '../accounts/sessions.ts';
 import type { Database } from '../db/connection.ts';
+import { buildDateCondition } from '../db/date-range.ts';
 import { selectPage } from '../http/pagination.ts';
-import { selectOwnClinicId } from '../profiles/clinics.ts';
+import { isOwnShift } from '../shifts/queries.ts';
 
 /** A clinic's line is the recorded pay. A worker keeps what was transferred if the pay then falls. */
 const AMOUNT_BY_ROLE: Record<UserRole, RawBuilder<number>> = {
@@ -20,12 +21,9 @@ const WORKED_MINUTES = sql<number>`coalesce(
   0
 )`;
 
-export function getMonthStart(month: string): string {
-  return toInstant(`${month}-01`, '00:00').toISOString();
-}
-
 /** Selects the lines of `month` for all accounts, with the amounts that `role` sees. */
 export function selectStatementLines(db: Database, role: UserRole, month: string) {
+  const { from, to } = getMonthRange(month);
   return db
     .selectFrom('shifts')
     .innerJoin('postings', 'postings.id', 'shifts.postingId')
@@ -47,8 +45,7 @@ export function selectStatementLines(db: Database, role: UserRole, month: string
       WORKED_MINUTES.as('workedMinutes'),
       AMOUNT_BY_ROLE[role].as('amount'),
     ])
-    .where('shifts.startsAt', '>=', getMonthStart(month))
-    .where('shifts.startsAt', '<', getMonthStart(addMonthsToMonth(month, 1)))
+    .where(buildDateCondition('shifts.startsAt', from, to))
     .where(AMOUNT_BY_ROLE[role], '>', 0);
 }
 
@@ -57,11 +54,7 @@ export async function getStatement(
   actor: Actor,
   query: PageQuery & { month: string },
 ): Promise<Statement> {
-  const lines = selectStatementLines(db, actor.role, query.month).where((eb) =>
-    actor.role === 'worker'
-      ? eb('shifts.workerId', '=', actor.userId)
-      : eb('shifts.clinicId', '=', selectOwnClinicId(actor.userId)),
-  );
+  const lines = selectStatementLines(db, actor.role, query.month).where(isOwnShift(actor));
   const totals = await db
     .selectFrom(lines.as('lines'))
     .select([

@@ -1,6 +1,7 @@
-import { addDaysToDate, DAY_MS, getJapanDate, toInstant } from '@inlay/core/rules/time';
+import { DAY_MS, getJapanDate } from '@inlay/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../db/connection.ts';
+import { buildDateCondition } from '../db/date-range.ts';
 import type { Pair } from './pair.ts';
 
 const VIEW_WINDOW_MS = 30 * DAY_MS;
@@ -12,8 +13,7 @@ export async function recordProfileView(db: Database, pair: Pair, now: Date): Pr
     .updateTable('profileViews')
     .set({ viewedAt: now })
     .where((eb) => eb.and(pair))
-    .where('viewedAt', '>=', toInstant(today, '00:00').toISOString())
-    .where('viewedAt', '<', toInstant(addDaysToDate(today, 1), '00:00').toISOString())
+    .where(buildDateCondition('viewedAt', today))
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0) return;
   await db

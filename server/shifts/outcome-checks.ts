@@ -3,10 +3,11 @@ import { ACTIVE_SHIFT_STATUSES } from '@inlay/core/rules/applications';
 import { hasStarted } from '@inlay/core/rules/postings';
 import { isCancelled, type ActualHours, type ShiftOutcome } from '@inlay/core/rules/shift-outcomes';
 import { hasEnded } from '@inlay/core/rules/shifts';
-import { hasOverlap, toInstant } from '@inlay/core/rules/time';
+import { hasOverlap } from '@inlay/core/rules/time';
 import { listBookedRanges } from '../bookings/booked-ranges.ts';
 import { countTakenSeats } from '../bookings/seats.ts';
 import type { Transaction } from '../db/connection.ts';
+import { buildDateCondition } from '../db/date-range.ts';
 import { ApiError, createFieldError } from '../http/api-error.ts';
 import type { ShiftTransaction } from './locks.ts';
 
@@ -21,8 +22,7 @@ async function assertHoursUnpaid(
     .select((eb) => eb('actualStart', '<=', hours.actualStart).as('coversStart'))
     .where('workerId', '=', shift.workerId)
     .where('id', '!=', shift.id)
-    .where('startsAt', '>=', toInstant(shift.date, '00:00').toISOString())
-    .where('startsAt', '<=', toInstant(shift.date, '23:59').toISOString())
+    .where(buildDateCondition('startsAt', shift.date))
     .where('actualStart', '<', hours.actualEnd)
     .where('actualEnd', '>', hours.actualStart)
     .executeTakeFirst();

@@ -1,4 +1,4 @@
-import type { ApplicationStatus } from '@inlay/core/rules/enums';
+import { APPLICATION_STATUS_BY_SHIFT_STATUS } from '@inlay/core/rules/applications';
 import { getPayoutStatus } from '@inlay/core/rules/pay';
 import { isCancelled, resolveOutcome, type ShiftOutcome } from '@inlay/core/rules/shift-outcomes';
 import { hasOpenObjection } from '@inlay/core/rules/shifts';
@@ -8,13 +8,6 @@ import { recalculateRatings } from '../reviews/ratings.ts';
 import { lockShift, type ShiftTransaction } from './locks.ts';
 import { notifyParty } from './notifications.ts';
 import { assertOutcomePossible } from './outcome-checks.ts';
-
-const APPLICATION_STATUS_BY_OUTCOME: Record<ShiftOutcome['status'], ApplicationStatus> = {
-  completed: 'accepted',
-  no_show: 'accepted',
-  cancelled_worker: 'withdrawn',
-  cancelled_clinic: 'declined',
-};
 
 /** Stores `outcome` with its effects on pay, an objection, the application, the seat and ratings. */
 export async function applyOutcome(
@@ -39,7 +32,7 @@ export async function applyOutcome(
   if (isCancelled(shift.status) !== isCancelled(outcome.status)) {
     await trx
       .updateTable('applications')
-      .set({ status: APPLICATION_STATUS_BY_OUTCOME[outcome.status], expiryCause: null })
+      .set({ status: APPLICATION_STATUS_BY_SHIFT_STATUS[outcome.status], expiryCause: null })
       .where('id', '=', shift.applicationId)
       .execute();
   }

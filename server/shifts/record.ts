@@ -1,12 +1,7 @@
+import type { WorkerRecord } from '@inlay/core/api/workers';
 import { CANCELLATION_NOTICE_HOURS } from '@inlay/core/rules/shift-outcomes';
 import { sql } from 'kysely';
 import type { Database } from '../db/connection.ts';
-
-export interface WorkerRecord {
-  completedCount: number;
-  lateCancellationCount: number;
-  noShowCount: number;
-}
 
 /** Counts the worker's completed shifts, and those for which `isOnWorkerRecord` is true. */
 export function getWorkerRecord(db: Database, workerId: string): Promise<WorkerRecord> {

@@ -1,11 +1,12 @@
+import { EVENING_REMINDER_TIME } from '@inlay/core/rules/applications';
 import { addDaysToDate, getJapanDate, HOUR_MS, toInstant } from '@inlay/core/rules/time';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import type { AppContext } from '../context.ts';
 import { processInBatches } from '../db/batches.ts';
+import { buildDateCondition } from '../db/date-range.ts';
 import type { Tables } from '../db/tables.ts';
 import { queueNotifications } from '../notifications/queue.ts';
 
-const EVENING_REMINDER_TIME = '18:00';
 const CONFIRMATION_REMINDER_DELAY_MS = HOUR_MS;
 
 const REMINDERS = {
@@ -63,8 +64,7 @@ export async function remindWorkersOfTomorrow(context: AppContext): Promise<void
     context,
     'shift_reminder',
     eb.and([
-      eb('shifts.startsAt', '>=', toInstant(tomorrow, '00:00').toISOString()),
-      eb('shifts.startsAt', '<=', toInstant(tomorrow, '23:59').toISOString()),
+      buildDateCondition('shifts.startsAt', tomorrow),
       eb('shifts.createdAt', '<', dueAt.toISOString()),
     ]),
   );

@@ -1,16 +1,11 @@
 import { maskEmail, parseEmail } from '@inlay/core/input/email';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { toFullWidth } from '../support/full-width.ts';
 
 const emailArbitrary = fc.stringMatching(
   /^[a-z0-9]{2,8}([._+-][a-z0-9]{1,8})?@[a-z]{1,8}\.(com|ne\.jp)$/,
 );
-
-function toFullWidth(text) {
-  return text.replace(/[!-~]/g, (character) =>
-    String.fromCharCode(character.charCodeAt(0) + 0xfee0),
-  );
-}
 
 test('an address typed in full-width capitals gives the plain address', () => {
   fc.assert(

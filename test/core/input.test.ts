@@ -5,12 +5,7 @@ import { formatPhone, parsePhone } from '@inlay/core/input/phone';
 import { countCodePoints, isStorableText } from '@inlay/core/input/text';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-
-function toFullWidth(text) {
-  return text.replace(/[!-~]/g, (character) =>
-    String.fromCharCode(character.charCodeAt(0) + 0xfee0),
-  );
-}
+import { toFullWidth } from '../support/full-width.ts';
 
 describe('parseInteger', () => {
   test.each([

@@ -1,11 +1,6 @@
 import type { Command } from 'commander';
-import {
-  bounceTransfer,
-  cancelBatch,
-  exportBatch,
-  markBatchPaid,
-  writeOffOverpayment,
-} from '../../payouts/batches.ts';
+import { cancelBatch, exportBatch, markBatchPaid } from '../../payouts/batches.ts';
+import { bounceTransfer, writeOffOverpayment } from '../../payouts/corrections.ts';
 import { createBatch, type OmissionReason } from '../../payouts/create-batch.ts';
 import { loadRemitter } from '../../payouts/remitter.ts';
 import { sumAmounts } from '../../payouts/zengin-file.ts';
