@@ -1,9 +1,11 @@
 import { applyForPosting } from '@inlay/server/bookings/apply';
 import { createPostings } from '@inlay/server/postings/create';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { bindApplicationRequests } from '../support/application-requests.ts';
 import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
+const { answerApplication, applyForPosting } = bindApplicationRequests(server);
 let clinic;
 let worker;
 let posting;
@@ -13,10 +15,6 @@ beforeEach(async () => {
   worker = await server.createWorker();
   posting = await server.createPosting(clinic, { start: '14:00', end: '18:00' });
 });
-
-function applyAs(applicant) {
-  return server.request(applicant, 'POST', '/applications', { postingId: posting.id });
-}
 
 describe('the list of applicants', () => {
   test("keeps each posting's applicants together across pages when the times tie", async () => {
@@ -51,7 +49,7 @@ describe('the list of applicants', () => {
     ];
     for (const [employer, date, status] of history)
       await server.createShift(worker, await server.createPosting(employer, { date }), { status });
-    await applyAs(worker);
+    await applyForPosting(worker, posting);
     const { body } = await server.request(clinic, 'GET', '/me/applicants');
     expect(body.items).toMatchObject([
       { completedShiftCount: 2, sharedShiftCount: 1, shiftId: null },
@@ -74,21 +72,21 @@ describe('the expiry reminder', () => {
   }
 
   test('is sent once for a posting, 2 hours before its applications expire', async () => {
-    await applyAs(worker);
-    await applyAs(await server.createWorker());
+    await applyForPosting(worker, posting);
+    await applyForPosting(await server.createWorker(), posting);
     expect(await countRemindersAt('09:59')).toBe(0);
     expect(await countRemindersAt('10:00')).toBe(1);
     expect(await countRemindersAt('11:45')).toBe(1);
   });
 
   test('is not sent for an answered application', async () => {
-    const { body: application } = await applyAs(worker);
-    await server.request(clinic, 'POST', `/applications/${application.id}/decline`);
+    const { body: application } = await applyForPosting(worker, posting);
+    await answerApplication(clinic, application, 'decline');
     expect(await countRemindersAt('10:00')).toBe(0);
   });
 
   test('is not sent after the expiry', async () => {
-    await applyAs(worker);
+    await applyForPosting(worker, posting);
     expect(await countRemindersAt('12:00')).toBe(0);
   });
 });
@@ -152,7 +150,7 @@ describe('a request that was authenticated just before a suspension', () => {
 
 describe('limits', () => {
   const senders = {
-    applying: () => applyAs(worker),
+    applying: () => applyForPosting(worker, posting),
     posting: () =>
       server.request(clinic, 'POST', '/postings', {
         ...posting,

@@ -1,7 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { bindApplicationRequests } from '../support/application-requests.ts';
 import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
+const { answerApplication, applyForPosting } = bindApplicationRequests(server);
 let clinic;
 let posting;
 let application;
@@ -12,18 +14,16 @@ beforeEach(async () => {
   application = await server.createApplication(await server.createWorker(), posting);
 });
 
-function acceptApplication() {
-  return server.request(clinic, 'POST', `/applications/${application.id}/accept`);
-}
-
 describe('a clinic that has returned to pending', () => {
   test('accepts its waiting applicants once it is approved again', async () => {
     await server.runSweeps();
-    expect(await acceptApplication()).toMatchObject(buildRefusal(422, 'clinic_not_verified'));
+    expect(await answerApplication(clinic, application, 'accept')).toMatchObject(
+      buildRefusal(422, 'clinic_not_verified'),
+    );
 
     await server.runSql(`update clinics set verified = 'approved'`);
 
-    expect((await acceptApplication()).body.status).toBe('booked');
+    expect((await answerApplication(clinic, application, 'accept')).body.status).toBe('booked');
   });
 
   test("comes first in the operator's queue while it has open postings", async () => {
@@ -43,9 +43,7 @@ describe('a rejected clinic', () => {
   test('takes no application, even before the sweep', async () => {
     const worker = await server.createWorker();
 
-    const response = await server.request(worker, 'POST', '/applications', {
-      postingId: posting.id,
-    });
+    const response = await applyForPosting(worker, posting);
 
     expect(response).toMatchObject(buildRefusal(409, 'posting_closed'));
   });

@@ -1,11 +1,13 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { bindAccountRequests } from '../support/account-requests.ts';
+import { bindApplicationRequests } from '../support/application-requests.ts';
 import { POSTING_DATE } from '../support/builders.ts';
 import { createCompletedShift } from '../support/completed-shifts.ts';
 import { runInLockOrder } from '../support/lock-queue.ts';
 import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
+const { answerApplication, applyForPosting } = bindApplicationRequests(server);
 const { getMe, receiveCode, signIn, verifyCode } = bindAccountRequests(server);
 const ROLES = ['worker', 'clinic'];
 let accounts;
@@ -17,14 +19,6 @@ beforeEach(async () => {
 });
 
 const deleteAccount = (account) => server.request(account, 'DELETE', '/me');
-
-function applyForPosting(worker, { id }) {
-  return server.request(worker, 'POST', '/applications', { postingId: id });
-}
-
-function acceptApplication(clinic, { id }) {
-  return server.request(clinic, 'POST', `/applications/${id}/accept`);
-}
 
 function publishPosting(clinic) {
   const terms = { role: 'hygienist', start: '14:00', end: '16:00', wage: 1800, headcount: 1 };
@@ -104,7 +98,7 @@ describe.each(ROLES)('deleting a %s', (role) => {
   test('an acceptance that gets the lock first blocks it', async () => {
     const application = await server.createApplication(accounts.worker, posting);
     const responses = await runInLockOrder(server, 'select from applications', [
-      () => acceptApplication(accounts.clinic, application),
+      () => answerApplication(accounts.clinic, application, 'accept'),
       () => deleteAccount(accounts[role]),
     ]);
     expect(listStatuses(responses)).toEqual([200, 409]);
@@ -114,7 +108,7 @@ describe.each(ROLES)('deleting a %s', (role) => {
     const application = await server.createApplication(accounts.worker, posting);
     const responses = await runInLockOrder(server, 'select from applications', [
       () => deleteAccount(accounts[role]),
-      () => acceptApplication(accounts.clinic, application),
+      () => answerApplication(accounts.clinic, application, 'accept'),
     ]);
     expect(responses[0].status).toBe(200);
     expect(responses[1]).toMatchObject(buildRefusal(409, 'application_not_pending'));
@@ -171,7 +165,7 @@ test('deletions among concurrent bookings leave no former user with anything ope
         const laterPosting = await server.createPosting(clinic, { start: '15:00', end: '17:00' });
         requests.push(
           () => applyForPosting(worker, laterPosting),
-          () => acceptApplication(clinic, application),
+          () => answerApplication(clinic, application, 'accept'),
         );
       }
     }

@@ -1,9 +1,11 @@
 import { erasePostingData } from '@inlay/server/postings/erasure';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { bindApplicationRequests } from '../support/application-requests.ts';
 import { createFavouriteWorker } from '../support/favourite-workers.ts';
 import { buildRefusal, setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
+const { answerApplication, applyForPosting } = bindApplicationRequests(server);
 let clinic;
 let worker;
 let posting;
@@ -17,10 +19,6 @@ beforeEach(async () => {
 function inviteWorkers(workers = [worker], account = clinic) {
   const workerIds = workers.map(({ userId }) => userId);
   return server.request(account, 'POST', `/postings/${posting.id}/invitations`, { workerIds });
-}
-
-function applyAs(applicant = worker) {
-  return server.request(applicant, 'POST', '/applications', { postingId: posting.id });
 }
 
 async function getDetail(postingId = posting.id, viewer = worker) {
@@ -75,14 +73,14 @@ describe('inviting', () => {
   });
 
   test('a favourite who has already applied is booked', async () => {
-    await applyAs();
+    await applyForPosting(worker, posting);
     await inviteWorkers();
     expect(await getDetail()).toMatchObject({ applyBlock: 'already_booked', status: 'filled' });
   });
 
   test('nobody is invited to a seat that a waiting favourite takes', async () => {
     const otherWorker = await createFavouriteWorker(server, clinic);
-    await applyAs();
+    await applyForPosting(worker, posting);
     expect((await inviteWorkers([otherWorker, worker])).body).toEqual({
       invitedCount: 0,
       bookedCount: 1,
@@ -157,12 +155,15 @@ describe('applying with an invitation', () => {
   });
 
   test('books the worker and notifies the clinic', async () => {
-    expect((await applyAs()).body.status).toBe('accepted');
+    expect((await applyForPosting(worker, posting)).body.status).toBe('accepted');
     expect(await server.listNotificationTypes(clinic)).toEqual(['invitation_accepted']);
   });
 
   test('a double tap books one shift', async () => {
-    const [first, second] = await Promise.all([applyAs(), applyAs()]);
+    const [first, second] = await Promise.all([
+      applyForPosting(worker, posting),
+      applyForPosting(worker, posting),
+    ]);
     expect(second).toEqual(first);
     expect(await server.runSql('select id from shifts')).toHaveLength(1);
   });
@@ -172,7 +173,9 @@ describe('applying with an invitation', () => {
       Array.from({ length: 5 }, () => createFavouriteWorker(server, clinic)),
     );
     await inviteWorkers(otherWorkers);
-    const responses = await Promise.all([worker, ...otherWorkers].map(applyAs));
+    const responses = await Promise.all(
+      [worker, ...otherWorkers].map((applicant) => applyForPosting(applicant, posting)),
+    );
     expect(responses.filter(({ status }) => status !== 200)).toMatchObject(
       Array(5).fill(buildRefusal(409, 'filled')),
     );
@@ -181,13 +184,13 @@ describe('applying with an invitation', () => {
 
   test('an overlapping booking is refused', async () => {
     await server.createShift(worker, await server.createPosting(await server.createClinic()));
-    expect(await applyAs()).toMatchObject(buildRefusal(409, 'overlap'));
+    expect(await applyForPosting(worker, posting)).toMatchObject(buildRefusal(409, 'overlap'));
   });
 
   test('the last seat expires the waiting applications', async () => {
     const applicant = await server.createWorker();
-    await applyAs(applicant);
-    await applyAs();
+    await applyForPosting(applicant, posting);
+    await applyForPosting(worker, posting);
     expect(await server.listNotificationTypes(applicant)).toEqual(['application_expired']);
   });
 
@@ -197,25 +200,25 @@ describe('applying with an invitation', () => {
   ])('is an ordinary application when %s', async (_description, statement) => {
     await server.runSql(statement);
     expect((await getDetail()).isInvited).toBe(false);
-    expect((await applyAs()).body.status).toBe('applied');
+    expect((await applyForPosting(worker, posting)).body.status).toBe('applied');
   });
 
   test('does not book again after the worker cancels', async () => {
-    await applyAs();
+    await applyForPosting(worker, posting);
     await cancelShift(worker, (await getDetail()).shiftId);
-    expect((await applyAs()).body.status).toBe('applied');
+    expect((await applyForPosting(worker, posting)).body.status).toBe('applied');
   });
 
   test('does not book again after the clinic cancels', async () => {
-    await applyAs();
+    await applyForPosting(worker, posting);
     await cancelShift(clinic, (await getDetail()).shiftId);
-    expect((await applyAs()).body.status).toBe('declined');
+    expect((await applyForPosting(worker, posting)).body.status).toBe('declined');
     expect(await getDetail()).toMatchObject({ status: 'open', isInvited: false });
   });
 
   test('declining the worker ends the invitation', async () => {
     const application = await server.createApplication(worker, posting);
-    await server.request(clinic, 'POST', `/applications/${application.id}/decline`);
+    await answerApplication(clinic, application, 'decline');
     expect((await getDetail()).isInvited).toBe(false);
   });
 });
@@ -224,11 +227,11 @@ describe('a seat that opens again', () => {
   test('is announced once to each applicant and invitee who lost it, and to nobody else', async () => {
     const applicant = await server.createWorker();
     const invitee = await createFavouriteWorker(server, clinic);
-    await applyAs(applicant);
+    await applyForPosting(applicant, posting);
     await server.createApplication(await server.createWorker(), posting, 'declined');
     await server.createApplication(await server.createWorker(), posting, 'withdrawn');
     await inviteWorkers([worker, invitee]);
-    await applyAs();
+    await applyForPosting(worker, posting);
     await cancelShift(worker, (await getDetail()).shiftId);
 
     const rows = await server.runSql(
