@@ -1,4 +1,4 @@
-import { applyForPosting } from '@inlay/server/bookings/apply';
+import { applyForPosting as applyPastTokenCheck } from '@inlay/server/bookings/apply';
 import { createPostings } from '@inlay/server/postings/create';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { bindApplicationRequests } from '../support/application-requests.ts';
@@ -137,7 +137,7 @@ describe('a request that was authenticated just before a suspension', () => {
 
   test('cannot apply', async () => {
     await expect(
-      applyForPosting(server.context, worker.userId, { postingId: posting.id }),
+      applyPastTokenCheck(server.context, worker.userId, { postingId: posting.id }),
     ).rejects.toMatchObject({ code: 'account_suspended' });
   });
 
