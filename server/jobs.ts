@@ -74,6 +74,9 @@ async function runUntilInterrupted(
   });
   // A runner whose first fetch fails caches that failure, so a failed fetch ends the runner.
   const interruption = Promise.allSettled([once(events, 'worker:getJob:error', { signal })]);
+  // After repeated failures to record results, the runner stops working but its promises never
+  // settle: graphile-worker 0.17 miscounts its pending batches.
+  const recordingFailure = once(events, 'pool:fatalError');
   const runner = await run({
     ...options,
     events,
@@ -84,9 +87,9 @@ async function runUntilInterrupted(
     // is an unhandled rejection that ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
-  await Promise.race([runner.promise, interruption]);
+  await Promise.race([runner.promise, interruption, recordingFailure]);
   // `stop` rejects if the runner has already stopped itself.
-  await Promise.allSettled([runner.stop(), runner.promise]);
+  await Promise.race([Promise.allSettled([runner.stop(), runner.promise]), recordingFailure]);
 }
 
 async function superviseRunner(

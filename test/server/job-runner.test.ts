@@ -68,20 +68,30 @@ test('a message push is sent while the gateway holds every bulk batch', async ()
   releaseBatches();
 });
 
-test('jobs run again after the connection is lost while a result is being recorded', async () => {
+/** Runs `jobCount` push jobs, and leaves each blocked in the query that records its result. */
+async function blockResultRecording(jobCount) {
   const lockClient = await server.context.pool.connect();
   onTestFinished(() => lockClient.release(true));
-  vi.spyOn(server.context.pushSender, 'send').mockImplementationOnce(async () => {
-    await lockClient.query('begin; select from graphile_worker._private_jobs for update');
-    return ['sent'];
-  });
-  await insertNotifications('payout_paid');
-  await startRunner();
+  await lockClient.query('begin');
   const listBlockedQueries = () =>
     server.runSql(
       `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
     );
-  await expect.poll(listBlockedQueries, WAIT_OPTIONS).not.toEqual([]);
+  for (let blockedCount = 1; blockedCount <= jobCount; blockedCount++) {
+    vi.spyOn(server.context.pushSender, 'send').mockImplementationOnce(async () => {
+      await lockClient.query(
+        `select from graphile_worker._private_jobs where payload::jsonb ? 'notifications' for update`,
+      );
+      return ['sent'];
+    });
+    await insertNotifications('payout_paid');
+    await expect.poll(listBlockedQueries, WAIT_OPTIONS).toHaveLength(blockedCount);
+  }
+}
+
+test('jobs run again after every connection is lost while a result is being recorded', async () => {
+  await startRunner();
+  await blockResultRecording(1);
 
   await runStatement(
     server.databaseUrl,
@@ -90,6 +100,20 @@ test('jobs run again after the connection is lost while a result is being record
        where datname = current_database() and pid <> pg_backend_pid()
        order by wait_event_type = 'Lock' desc
      ) backends`,
+  );
+  await insertNotifications('message');
+
+  await expectPush('message');
+});
+
+test('jobs run again after two results fail to be recorded', async () => {
+  await startRunner();
+  await blockResultRecording(2);
+
+  await runStatement(
+    server.databaseUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = current_database() and wait_event_type = 'Lock'`,
   );
   await insertNotifications('message');
 
