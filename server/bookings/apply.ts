@@ -5,23 +5,29 @@ import {
   getExpiryReminderTime,
   isRevivable,
 } from '@inlay/core/rules/applications';
+import { DAY_MS } from '@inlay/core/rules/time';
 import { assertNotSuspended, lockActiveUser } from '../accounts/users.ts';
 import type { AppContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
 import { queueNotifications } from '../notifications/queue.ts';
 import { assertBookable, bookApplication } from './book.ts';
 import { hasActiveInvitation } from './invitations.ts';
 import { APPLICATION_COLUMNS, lockBooking } from './locks.ts';
+
+/** Withdrawing and applying again each notify the clinic. */
+const REAPPLY_LIMIT: RateLimit = { name: 'reapply_per_clinic', maxCount: 30, windowMs: DAY_MS };
 
 /**
  * Idempotent on (postingId, workerId). A withdrawn or expired application is revived. An invited
  * worker is booked in the same transaction.
  */
 export function applyForPosting(
-  { db, clock }: AppContext,
+  context: AppContext,
   workerId: string,
   { postingId, revision }: ParsedInput<typeof applyEndpoint>['body'],
 ): Promise<Application> {
+  const { db, clock } = context;
   return db.transaction().execute(async (trx) => {
     assertNotSuspended(await lockActiveUser(trx, workerId));
     const locks = await lockBooking(trx, { workerId, postingId });
@@ -44,6 +50,10 @@ export function applyForPosting(
         'posting_changed',
         `Posting ${postingId} has revision=${posting.revision}, not ${revision}`,
       );
+    }
+
+    if (existingApplication) {
+      await consumeRateLimit(context, REAPPLY_LIMIT, `${workerId} ${posting.clinicId}`, { trx });
     }
 
     const isInvited = await hasActiveInvitation(trx, { postingId, workerId });

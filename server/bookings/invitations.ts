@@ -1,10 +1,19 @@
 import type { Posting } from '@inlay/core/api/postings';
 import type { Qualification } from '@inlay/core/rules/enums';
+import { DAY_MS } from '@inlay/core/rules/time';
 import type { Database, Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
+import type { RateLimit } from '../http/rate-limits.ts';
 import { queueNotifications } from '../notifications/queue.ts';
 
 // An invitation is the clinic's acceptance in advance. The posting's lock guards its invitations.
+
+/** Counts a clinic's requests that invite anyone, each of which notifies a worker at most once. */
+export const INVITATION_LIMIT: RateLimit = {
+  name: 'daily_invitations',
+  maxCount: 200,
+  windowMs: DAY_MS,
+};
 
 interface InviteeScope {
   clinicId: string;

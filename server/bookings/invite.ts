@@ -11,6 +11,7 @@ import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
 import { ApiError, createNotFoundError } from '../http/api-error.ts';
 import { selectPage } from '../http/pagination.ts';
+import { consumeRateLimit } from '../http/rate-limits.ts';
 import { assertClinicApproved, getOwnClinic } from '../profiles/clinics.ts';
 import { selectWorkerSummary } from '../profiles/summaries.ts';
 import { acceptApplication } from './answers.ts';
@@ -18,6 +19,7 @@ import {
   assertFavourites,
   filterEligibleInvitees,
   insertInvitations,
+  INVITATION_LIMIT,
   selectEligibleFavourites,
 } from './invitations.ts';
 import { APPLICATION_COLUMNS, lockPosting, type LockedPosting } from './locks.ts';
@@ -71,6 +73,8 @@ export async function inviteWorkers(
       assertInvitable(posting, actor, now);
       await assertFavourites(trx, posting.clinicId, workerIds);
       const plan = await planInvitations(trx, posting, workerIds, now);
+      if (plan.inviteeIds.length > 0)
+        await consumeRateLimit(context, INVITATION_LIMIT, posting.clinicId, { trx });
       await insertInvitations(trx, [posting], plan.inviteeIds, now);
       return plan;
     });

@@ -4,16 +4,23 @@ import type { createPostingsEndpoint, Posting } from '@inlay/core/api/postings';
 import { getPostingStatusAt } from '@inlay/core/rules/postings';
 import { DAY_MS } from '@inlay/core/rules/time';
 import { assertNotSuspended, lockActiveUser } from '../accounts/users.ts';
-import { filterEligibleInvitees, insertInvitations } from '../bookings/invitations.ts';
+import {
+  filterEligibleInvitees,
+  insertInvitations,
+  INVITATION_LIMIT,
+} from '../bookings/invitations.ts';
 import type { AppContext } from '../context.ts';
 import type { Transaction } from '../db/connection.ts';
 import { ApiError } from '../http/api-error.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rate-limits.ts';
 import { assertClinicApproved, lockOwnClinic } from '../profiles/clinics.ts';
 import { POSTING_COLUMNS } from './columns.ts';
 import { assertValidSchedule } from './schedule.ts';
 
 /** How long a `requestId` is remembered. */
 const REQUEST_RETENTION_MS = 30 * DAY_MS;
+/** Above a whole year of mornings and afternoons for every role. */
+const POSTING_LIMIT: RateLimit = { name: 'daily_postings', maxCount: 5000, windowMs: DAY_MS };
 
 interface PostingRequest {
   clinicId: string;
@@ -49,10 +56,11 @@ async function findEarlierResult(
 }
 
 export function createPostings(
-  { db, clock }: AppContext,
+  context: AppContext,
   ownerUserId: string,
   body: ParsedInput<typeof createPostingsEndpoint>['body'],
 ): Promise<Posting[]> {
+  const { db, clock } = context;
   const { dates, requestId, start, end, inviteeIds = [], ...terms } = body;
   const uniqueDates = [...new Set(dates)].sort();
   const bodyHash = createHash('sha256')
@@ -70,6 +78,7 @@ export function createPostings(
 
     assertClinicApproved(clinic);
     for (const date of uniqueDates) assertValidSchedule({ date, start }, 'dates', now);
+    await consumeRateLimit(context, POSTING_LIMIT, clinic.id, { trx, amount: uniqueDates.length });
     const { id: clinicId, prefecture, lat, lng } = clinic;
     const sharedValues = {
       ...terms,
@@ -91,6 +100,8 @@ export function createPostings(
       { clinicId, role: terms.role },
       inviteeIds,
     );
+    if (eligibleIds.length > 0)
+      await consumeRateLimit(context, INVITATION_LIMIT, clinicId, { trx });
     await insertInvitations(trx, postings, eligibleIds, now);
     if (request) {
       const expiresAt = new Date(now.getTime() + REQUEST_RETENTION_MS);

@@ -24,6 +24,8 @@ import {
 } from './sweeps.ts';
 
 const CREATE_LIMIT: RateLimit = { name: 'create_postings', maxCount: 600, windowMs: HOUR_MS };
+/** Each edit makes the open apps in the posting's area fetch their calendars again. */
+const EDIT_LIMIT: RateLimit = { name: 'edit_postings', maxCount: 300, windowMs: HOUR_MS };
 
 export const postingsFeature: Feature = {
   routes: [
@@ -37,9 +39,10 @@ export const postingsFeature: Feature = {
     defineRoute(getPostingEndpoint, ({ context, session, params }) =>
       getPostingDetail(context, session, params.id),
     ),
-    defineRoute(updatePostingEndpoint, ({ context, session, params, body }) =>
-      updatePosting(context, { ownerUserId: session.userId, postingId: params.id }, body),
-    ),
+    defineRoute(updatePostingEndpoint, async ({ context, session, params, body }) => {
+      await consumeRateLimit(context, EDIT_LIMIT, session.userId);
+      return updatePosting(context, { ownerUserId: session.userId, postingId: params.id }, body);
+    }),
     defineRoute(closePostingEndpoint, ({ context, session, params }) =>
       closePosting(context, { ownerUserId: session.userId, postingId: params.id }),
     ),
