@@ -1,11 +1,13 @@
 import type { Page } from '@inlay/core/api/endpoint';
+import { useScrollToTop } from '@react-navigation/native';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
 import { Column } from '@/components/Layout';
 import { LoadingState, QueryFallback, RefreshFailureNotice } from '@/components/QueryFallback';
 import { contentStyles } from '@/components/ScrollContent';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { listPageItems, loadNextPage } from '@/utils/paging';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -29,14 +31,14 @@ export function PagedList<Item>({
   onRefresh,
 }: PagedListProps<Item>) {
   const refreshProps = usePullToRefresh(onRefresh ?? query.refetch);
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = listPageItems(query.data);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}
@@ -44,7 +46,7 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={<RefreshControl {...refreshProps} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage(query)}
       onEndReachedThreshold={1}
       ListHeaderComponent={
         header || query.isError ? (

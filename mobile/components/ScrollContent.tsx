@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { QueryFallback, RefreshFailureNotice, type QueryStatus } from '@/components/QueryFallback';
@@ -25,8 +26,12 @@ export function RefreshableContent({
   onRefresh,
   children,
 }: PropsWithChildren<{ onRefresh(): Promise<unknown> }>) {
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
   return (
     <ScrollView
+      ref={scrollRef}
       contentContainerStyle={contentStyles.page}
       refreshControl={<RefreshControl {...usePullToRefresh(onRefresh)} />}
     >

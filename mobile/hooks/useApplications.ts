@@ -14,7 +14,8 @@ import {
 import { showToast } from '@/store/toast';
 import { getAcceptErrorMessage } from '@/utils/acceptError';
 import { formatName } from '@/utils/format';
-import { getOfflineOptions, pagingOptions } from '@/utils/queryClient';
+import { pagingOptions } from '@/utils/paging';
+import { getOfflineOptions } from '@/utils/queryClient';
 
 const meta = { invalidates: BOOKING_QUERY_ROOTS };
 

@@ -12,6 +12,6 @@ export function useBankAccountSubmit() {
   return async (input: BankAccountInput) => {
     await saveBankAccount.mutateAsync(input);
     showToast({ message: t('payouts.account.saved') });
-    navigation.dispatch(StackActions.popTo('BankAccount'));
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('BankAccount'));
   };
 }

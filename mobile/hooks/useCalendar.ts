@@ -9,7 +9,6 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { t } from 'i18next';
 import { BOOKING_QUERY_ROOTS, queryRoots } from '@/constants/queryKeys';
 import {
   fetchCalendarDays,
@@ -18,15 +17,15 @@ import {
   fetchSchedule,
   updateAvailability,
 } from '@/services/calendar.service';
-import { showToast } from '@/store/toast';
 import {
   applyAvailabilityChange,
   listChangedDates,
   type AvailabilityChange,
   type DayState,
 } from '@/utils/availability';
-import { getOfflineOptions, invalidateRoots, pagingOptions } from '@/utils/queryClient';
-import { getErrorMessage } from '@/utils/requestError';
+import { showSaveFailure } from '@/utils/errorToasts';
+import { pagingOptions } from '@/utils/paging';
+import { getOfflineOptions, invalidateRoots } from '@/utils/queryClient';
 
 const MONTH_KEY = [queryRoots.calendar, 'month'];
 const DAY_LIST_KEY = [queryRoots.postings, 'day'];
@@ -94,12 +93,7 @@ export function useUpdateAvailability() {
       for (const date of listChangedDates(change))
         void queryClient.resetQueries({ queryKey: [...DAY_LIST_KEY, date] });
     },
-    onError(error) {
-      showToast({
-        message: t('calendar.saveFailed', { reason: getErrorMessage(error) }),
-        isError: true,
-      });
-    },
+    onError: showSaveFailure,
     // Not awaited, so that the next change does not wait for the new counts.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: [queryRoots.calendar] }),
   });

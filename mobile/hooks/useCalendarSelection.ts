@@ -30,7 +30,9 @@ export function useCalendarSelection() {
     }),
     [],
   );
-  return { ...state, ...actions, month: state.month ?? getMonthOfDate(today) };
+  const month = state.month ?? getMonthOfDate(today);
+  const defaultDate = month === getMonthOfDate(today) ? today : `${month}-01`;
+  return { ...state, ...actions, month, dayViewDate: state.selectedDate ?? defaultDate };
 }
 
 export type CalendarSelection = ReturnType<typeof useCalendarSelection>;

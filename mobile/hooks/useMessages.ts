@@ -22,7 +22,8 @@ import {
   useUnsentStore,
   type UnsentMessage,
 } from '@/store/unsentMessages';
-import { getOfflineOptions, pagingOptions } from '@/utils/queryClient';
+import { pagingOptions } from '@/utils/paging';
+import { getOfflineOptions } from '@/utils/queryClient';
 
 function getMessagesQueryOptions(shiftId: string) {
   return infiniteQueryOptions({

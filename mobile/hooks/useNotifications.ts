@@ -15,7 +15,8 @@ import {
   markNotificationRead,
   saveNotificationSettings,
 } from '@/services/notifications.service';
-import { getOfflineOptions, pagingOptions } from '@/utils/queryClient';
+import { pagingOptions } from '@/utils/paging';
+import { getOfflineOptions } from '@/utils/queryClient';
 
 export function useNotifications(filter: NotificationFilter) {
   const language = getLanguage();

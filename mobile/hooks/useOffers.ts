@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import { queryRoots, type QueryRoot } from '@/constants/queryKeys';
 import { applyOfferAction, fetchOffers, sendOffer } from '@/services/offers.service';
 import { showToast } from '@/store/toast';
-import { pagingOptions } from '@/utils/queryClient';
+import { pagingOptions } from '@/utils/paging';
 
 const invalidates: QueryRoot[] = ['offers', 'shifts', 'workers'];
 

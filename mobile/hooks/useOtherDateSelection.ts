@@ -1,13 +1,14 @@
 import type { OtherDate } from '@inlay/core/api/postings';
 import { useState } from 'react';
 import { useOtherDates } from '@/hooks/usePostings';
+import { listPageItems } from '@/utils/paging';
 import { toggleValues } from '@/utils/selection';
 
 /** The clinic's other dates, and which of them the worker has selected to apply for. */
 export function useOtherDateSelection(postingId: string) {
   const query = useOtherDates(postingId);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const postings = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const postings = listPageItems(query.data);
   const selectablePostings = postings.filter((posting) => posting.applyBlock === null);
   const selectedPostings = selectablePostings.filter(({ id }) => selectedIds.includes(id));
 

@@ -8,7 +8,7 @@ import {
   searchBanks,
   searchBranches,
 } from '@/services/payouts.service';
-import { pagingOptions } from '@/utils/queryClient';
+import { pagingOptions } from '@/utils/paging';
 
 export function useBankAccount() {
   return useQuery({ queryKey: [queryRoots.earnings, 'bankAccount'], queryFn: fetchBankAccount });

@@ -13,7 +13,8 @@ import {
   updatePosting,
   type PostingUpdate,
 } from '@/services/postings.service';
-import { getCachedListItemOptions, getOfflineOptions, pagingOptions } from '@/utils/queryClient';
+import { getCachedListItemOptions, pagingOptions } from '@/utils/paging';
+import { getOfflineOptions } from '@/utils/queryClient';
 
 const FORM_META = { isErrorHandled: true, invalidates: BOOKING_QUERY_ROOTS };
 

@@ -2,7 +2,7 @@ import type { UserRole } from '@inlay/core/rules/enums';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { BOOKING_QUERY_ROOTS, queryRoots } from '@/constants/queryKeys';
 import { createReview, fetchReviews, fetchShiftReviews } from '@/services/reviews.service';
-import { pagingOptions } from '@/utils/queryClient';
+import { pagingOptions } from '@/utils/paging';
 
 export function useReviews(targetType: UserRole, targetId: string) {
   return useInfiniteQuery({

@@ -1,10 +1,10 @@
 import { toFieldErrors, validateInput } from '@inlay/core/errors/field-errors';
 import { createFormHook, revalidateLogic } from '@tanstack/react-form';
+import { useEffect, useRef } from 'react';
 import type { z } from 'zod';
 import {
   FormChoice,
   FormCode,
-  FormDate,
   FormPassword,
   FormPrefecture,
   FormText,
@@ -17,6 +17,7 @@ import {
   setSubmitError,
 } from '@/components/form/formState';
 import { SubmitButton } from '@/components/form/SubmitButton';
+import { showSaveFailure } from '@/utils/errorToasts';
 
 const { useAppForm } = createFormHook({
   fieldContext,
@@ -27,7 +28,7 @@ const { useAppForm } = createFormHook({
     Code: FormCode,
     Choice: FormChoice,
     Prefecture: FormPrefecture,
-    Date: FormDate,
+
     Time: FormTime,
   },
   formComponents: { SubmitButton },
@@ -47,6 +48,14 @@ export function useSchemaForm<Values, Output>({
   schema,
   onSubmit,
 }: SchemaFormOptions<Values, Output>) {
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   return useAppForm({
     defaultValues,
     canSubmitWhenInvalid: true,
@@ -63,7 +72,8 @@ export function useSchemaForm<Values, Output>({
       try {
         await onSubmit(schema.parse(value));
       } catch (error) {
-        setSubmitError(formApi, error);
+        if (isMountedRef.current) setSubmitError(formApi, error);
+        else showSaveFailure(error);
       }
     },
   });

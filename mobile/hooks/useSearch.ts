@@ -5,7 +5,7 @@ import { queryRoots } from '@/constants/queryKeys';
 import { useWorkerProfile } from '@/hooks/useMe';
 import { fetchClinicPins, searchClinicPostings, searchPostings } from '@/services/search.service';
 import { useIsOnline } from '@/store/connection';
-import { pagingOptions } from '@/utils/queryClient';
+import { pagingOptions } from '@/utils/paging';
 
 /** The server reads the area from the profile, so results depend on it as well as on `filters`. */
 function useSearchKey(filters: PostingFilters) {

@@ -5,7 +5,7 @@ import { useCurrentLocation, useLocationPermission } from '@/hooks/useCurrentLoc
 import { useSaveArea, useWorkerProfile } from '@/hooks/useMe';
 import { useIsOnline } from '@/store/connection';
 import { showToast } from '@/store/toast';
-import { getErrorMessage } from '@/utils/requestError';
+import { showErrorToast } from '@/utils/errorToasts';
 
 function getFallbackReason(
   permission: LocationPermission | undefined,
@@ -32,7 +32,7 @@ export function useSearchLocation() {
       { ...coordinates, radiusKm, selectedPrefecture },
       {
         onSuccess: () => showToast({ message: t('calendar.area.locationSet') }),
-        onError: (error) => showToast({ message: getErrorMessage(error), isError: true }),
+        onError: showErrorToast,
       },
     ),
   );

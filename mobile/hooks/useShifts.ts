@@ -25,7 +25,8 @@ import {
 } from '@/services/bookedShifts.service';
 import { showToast } from '@/store/toast';
 import { formatYen } from '@/utils/format';
-import { getCachedListItemOptions, getOfflineOptions, pagingOptions } from '@/utils/queryClient';
+import { getCachedListItemOptions, pagingOptions } from '@/utils/paging';
+import { getOfflineOptions } from '@/utils/queryClient';
 
 /** Everything that a shift's outcome can affect. */
 const OUTCOME_QUERY_ROOTS: QueryRoot[] = [

@@ -2,7 +2,8 @@ import type { Thread } from '@inlay/core/api/messages';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { queryRoots } from '@/constants/queryKeys';
 import { fetchThread, fetchThreads, fetchUnreadMessageCount } from '@/services/messages.service';
-import { getCachedListItemOptions, getOfflineOptions, pagingOptions } from '@/utils/queryClient';
+import { getCachedListItemOptions, pagingOptions } from '@/utils/paging';
+import { getOfflineOptions } from '@/utils/queryClient';
 
 export function useThreads() {
   return useInfiniteQuery({

@@ -7,7 +7,7 @@ import {
   fetchWorker,
   setFavourite,
 } from '@/services/workers.service';
-import { pagingOptions } from '@/utils/queryClient';
+import { pagingOptions } from '@/utils/paging';
 
 export function useStats() {
   return useQuery({ queryKey: [queryRoots.me, 'stats'], queryFn: fetchStats });

@@ -1,9 +1,8 @@
-import type { Page } from '@inlay/core/api/endpoint';
-import { MutationCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type { QueryRoot } from '@/constants/queryKeys';
 import { getSession, type Session } from '@/store/session';
-import { showToast } from '@/store/toast';
-import { getErrorMessage, hasErrorCode } from '@/utils/requestError';
+import { showErrorToast } from '@/utils/errorToasts';
+import { hasErrorCode } from '@/utils/requestError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -42,8 +41,7 @@ export function createQueryClient(session: Session | null): QueryClient {
   const mutationCache = new MutationCache({
     async onSettled(_data, error, _variables, _onMutateResult, { meta }) {
       if (getSession() !== session) return;
-      if (error && !meta?.isErrorHandled)
-        showToast({ message: getErrorMessage(error), isError: true });
+      if (error && !meta?.isErrorHandled) showErrorToast(error);
       if (!meta?.invalidates) return;
       const refetch = invalidateRoots(queryClient, meta.invalidates);
       // The button keeps its spinner until the screen shows the result, unless that is slow.
@@ -68,42 +66,4 @@ export function createQueryClient(session: Session | null): QueryClient {
 /** Query options that keep the result in the offline copy. */
 export function getOfflineOptions(offlineCopy: 'required' | 'optional') {
   return { meta: { offlineCopy }, gcTime: Infinity };
-}
-
-/** Options for `useInfiniteQuery` over a `{ items, nextCursor }` list. */
-export const pagingOptions = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: <LastPage extends Page<unknown>>(lastPage: LastPage) =>
-    lastPage.nextCursor ?? undefined,
-};
-
-function findCachedListItem<Item extends { id: string }>(
-  queryClient: QueryClient,
-  root: QueryRoot,
-  id: string,
-) {
-  const states = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [root] })
-    .map((query) => query.state)
-    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
-  for (const { data, dataUpdatedAt } of states) {
-    const pages = (data as Partial<InfiniteData<Page<Item>>> | undefined)?.pages ?? [];
-    const item = pages.flatMap((page) => page.items).find((candidate) => candidate.id === id);
-    if (item) return { item, dataUpdatedAt };
-  }
-  return undefined;
-}
-
-/** Starts a detail query from the item's copy in a cached list, so that it opens at once and offline. */
-export function getCachedListItemOptions<Item extends { id: string }>(
-  queryClient: QueryClient,
-  root: QueryRoot,
-  id: string,
-) {
-  return {
-    initialData: () => findCachedListItem<Item>(queryClient, root, id)?.item,
-    initialDataUpdatedAt: () => findCachedListItem<Item>(queryClient, root, id)?.dataUpdatedAt,
-    staleTime: 0,
-  };
 }

@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { AppState } from 'react-native';
 import { describeDay } from '@/components/calendar/describeDay';
 import { refuseWith } from './support/fake-api';
-import { advanceTime, pressButton, renderApp } from './support/render-app';
+import { advanceTime, pressButton, pressByRole, renderApp } from './support/render-app';
 import { buildCalendar, WORKER_ME } from './support/responses';
 
 jest.mock('expo-haptics');
@@ -118,4 +118,12 @@ test('today moves when the app is reopened the next morning', async () => {
   );
 
   expect(getCellLabel(DAY_12)).toContain('Today');
+});
+
+test('the day view opens in the month that was on screen', async () => {
+  await renderCalendar();
+  await pressButton('Next month');
+  await pressByRole('tab', 'Day');
+
+  expect(await screen.findByText('Mon 1 Mar')).toBeOnTheScreen();
 });

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StepCard } from '@/components/account/StepCard';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { Button } from '@/components/Button';
+import { submitForm } from '@/components/form/formState';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { useVerifyEmail } from '@/hooks/useAccount';
-import { useCloseWithToast } from '@/hooks/useCloseWithToast';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRequestEmailCode, type SentCode } from '@/hooks/useCodeRequests';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -64,14 +65,14 @@ function AddressStep({ onSendCode }: StepProps) {
 
 function CodeStep({ request, sentCode, onSendCode }: StepProps & PendingChange) {
   const { t } = useTranslation();
-  const closeWithToast = useCloseWithToast();
+  const closeScreen = useCloseScreen();
   const verifyEmail = useVerifyEmail();
   const form = useSchemaForm({
     defaultValues: { code: '' },
     schema: verifyEmailEndpoint.body,
     async onSubmit(values) {
       await verifyEmail.mutateAsync(values);
-      closeWithToast(t('account.email.done'));
+      closeScreen(t('account.email.done'));
     },
   });
 
@@ -93,7 +94,7 @@ function CodeStep({ request, sentCode, onSendCode }: StepProps & PendingChange) 
             autoFocus
             label={t('account.email.code')}
             hint={t('account.email.codeHint')}
-            onComplete={() => void form.handleSubmit()}
+            onComplete={() => submitForm(form)}
           />
         )}
       </form.AppField>

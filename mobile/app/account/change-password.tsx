@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { useChangePassword } from '@/hooks/useAccount';
-import { useCloseWithToast } from '@/hooks/useCloseWithToast';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRequestSmsCode, type SmsChallenge } from '@/hooks/useCodeRequests';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMe } from '@/hooks/useMe';
@@ -52,7 +52,7 @@ function PasswordStep({
   onCodeSent,
 }: StepProps & { challenge: SmsChallenge }) {
   const { t } = useTranslation();
-  const closeWithToast = useCloseWithToast();
+  const closeScreen = useCloseScreen();
   const requestCode = useRequestSmsCode();
   const changePassword = useChangePassword();
   const form = useSchemaForm({
@@ -60,7 +60,7 @@ function PasswordStep({
     schema: passwordChangeSchema,
     async onSubmit(values) {
       await changePassword.mutateAsync({ ...values, challengeId: challenge.challengeId });
-      closeWithToast(t('account.password.done'));
+      closeScreen(t('account.password.done'));
     },
   });
   useFormDiscardGuard(form);

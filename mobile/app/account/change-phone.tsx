@@ -10,7 +10,7 @@ import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { useChangePhone } from '@/hooks/useAccount';
-import { useCloseWithToast } from '@/hooks/useCloseWithToast';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRequestSmsCode, type SmsChallenge } from '@/hooks/useCodeRequests';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMe } from '@/hooks/useMe';
@@ -61,14 +61,14 @@ function NumberStep({ onSendCode }: StepProps) {
 
 function ConfirmationStep({ phone, challenge, onSendCode }: StepProps & PendingChange) {
   const { t } = useTranslation();
-  const closeWithToast = useCloseWithToast();
+  const closeScreen = useCloseScreen();
   const changePhone = useChangePhone();
   const form = useSchemaForm({
     defaultValues: { code: '', currentPassword: '' },
     schema: phoneChangeSchema,
     async onSubmit(values) {
       await changePhone.mutateAsync({ ...values, challengeId: challenge.challengeId });
-      closeWithToast(t('account.phone.done'));
+      closeScreen(t('account.phone.done'));
     },
   });
   useFormDiscardGuard(form);

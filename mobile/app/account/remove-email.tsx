@@ -6,19 +6,19 @@ import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { useRemoveEmail } from '@/hooks/useAccount';
-import { useCloseWithToast } from '@/hooks/useCloseWithToast';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 export function RemoveEmailScreen({ route }: ScreenProps<'RemoveEmail'>) {
   const { t } = useTranslation();
-  const closeWithToast = useCloseWithToast();
+  const closeScreen = useCloseScreen();
   const removeEmail = useRemoveEmail();
   const form = useSchemaForm({
     defaultValues: { currentPassword: '' },
     schema: removeEmailEndpoint.body,
     async onSubmit(values) {
       await removeEmail.mutateAsync(values);
-      closeWithToast(t('account.email.removed'));
+      closeScreen(t('account.email.removed'));
     },
   });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
+import { submitForm } from '@/components/form/formState';
 import { useRequestSmsCode } from '@/hooks/useCodeRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useVerifyCode } from '@/hooks/useSignIn';
@@ -22,6 +23,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
     async onSubmit({ code }) {
       const { challengeId } = challenge;
       const { ticket, isNew, maskedEmail } = await verifyCode.mutateAsync({ challengeId, code });
+      if (!navigation.isFocused()) return;
       if (isReset) navigation.replace('ResetPassword', { ticket, maskedEmail });
       else if (isNew) navigation.replace('SignUp', { ticket });
       else navigation.replace('Password', { ticket, phone });
@@ -42,11 +44,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
     >
       <form.AppField name="code">
         {(field) => (
-          <field.Code
-            autoFocus
-            label={t('auth.code')}
-            onComplete={() => void form.handleSubmit()}
-          />
+          <field.Code autoFocus label={t('auth.code')} onComplete={() => submitForm(form)} />
         )}
       </form.AppField>
       <form.AppForm>

@@ -5,6 +5,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { ServiceLink } from '@/components/auth/ServiceLink';
 import { Button } from '@/components/Button';
+import { submitForm } from '@/components/form/formState';
 import { Notice } from '@/components/Notice';
 import { useRequestSmsCode } from '@/hooks/useCodeRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -41,7 +42,7 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password'>) {
           <field.Password
             autoFocus
             label={t('auth.password')}
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

@@ -2,6 +2,7 @@ import { phoneSchema } from '@inlay/core/api/auth';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AuthScreen } from '@/components/auth/AuthScreen';
+import { submitForm } from '@/components/form/formState';
 import { Notice } from '@/components/Notice';
 import { useRequestSmsCode } from '@/hooks/useCodeRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -35,7 +36,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
             placeholder="090-1234-5678"
             inputMode="tel"
             autoComplete="tel"
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

@@ -3,18 +3,18 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { PostingForm, type PostingTerms } from '@/components/postings/PostingForm';
 import { QueryFallback } from '@/components/QueryFallback';
 import { StackScreen } from '@/components/StackScreen';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useOwnPosting, useUpdatePosting } from '@/hooks/usePostings';
-import { showToast } from '@/store/toast';
 
-export function EditPostingScreen({ navigation, route }: ScreenProps<'EditPosting'>) {
+export function EditPostingScreen({ route }: ScreenProps<'EditPosting'>) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const query = useOwnPosting(route.params.postingId);
   const updatePosting = useUpdatePosting(route.params.postingId);
 
   async function saveTerms(terms: PostingTerms) {
     await updatePosting.mutateAsync(terms);
-    showToast({ message: t('common.saved') });
-    navigation.goBack();
+    closeScreen(t('common.saved'));
   }
 
   return (

@@ -9,7 +9,6 @@ import {
   toOutcomeColumns,
 } from '@inlay/core/rules/shift-outcomes';
 import { getExpectedHours, hasOpenObjection, hasReturnedChange } from '@inlay/core/rules/shifts';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -21,6 +20,7 @@ import { OutcomeComparison } from '@/components/shifts/OutcomeComparison';
 import { QuotedNote } from '@/components/shifts/QuotedNote';
 import { ShiftFormScreen } from '@/components/shifts/ShiftFormScreen';
 import { ShiftHeading } from '@/components/shifts/ShiftHeading';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useCreateChangeRequest } from '@/hooks/useShifts';
@@ -43,7 +43,7 @@ function getUnansweredNote(shift: Shift): string | null {
 
 function ChangeRequestForm({ shift }: { shift: Shift }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const now = useNow();
   const createChangeRequest = useCreateChangeRequest(shift.id);
   const form = useSchemaForm({
@@ -51,7 +51,7 @@ function ChangeRequestForm({ shift }: { shift: Shift }) {
     schema: shiftOutcomeInput,
     async onSubmit(outcome) {
       await createChangeRequest.mutateAsync(outcome);
-      navigation.goBack();
+      closeScreen();
     },
   });
   useFormDiscardGuard(form);

@@ -33,7 +33,7 @@ export function NewPostingScreen({ navigation, route }: ScreenProps<'NewPosting'
     const key = draft.inviteeIds?.length ? 'postings.postedAndInvited' : 'postings.posted';
     showToast({ message: t(key, { count: items.length }) });
     setPostingPeriod('upcoming');
-    navigation.popTo('Tabs', { screen: 'Postings' });
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Postings' });
   }
 
   return (

@@ -6,23 +6,23 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSendOffer } from '@/hooks/useOffers';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showToast } from '@/store/toast';
 import { formatName } from '@/utils/format';
 
-export function SendOfferScreen({ navigation, route }: ScreenProps<'SendOffer'>) {
+export function SendOfferScreen({ route }: ScreenProps<'SendOffer'>) {
   const { workerId, workerName } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const sendOffer = useSendOffer();
   const form = useSchemaForm({
     defaultValues: { type: null as OfferType | null, note: '' },
     schema: offerContentSchema,
     async onSubmit(content) {
       await sendOffer.mutateAsync({ ...content, workerId });
-      showToast({ message: t('offers.sent') });
-      navigation.goBack();
+      closeScreen(t('offers.sent'));
     },
   });
   useFormDiscardGuard(form);

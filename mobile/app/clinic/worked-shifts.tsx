@@ -12,6 +12,7 @@ import { ClinicShiftCard } from '@/components/shifts/ClinicShiftCard';
 import { MonthHeading } from '@/components/shifts/MonthHeading';
 import { TabScreen } from '@/components/TabScreen';
 import { useActionableShiftCount, useActionableShifts, useShifts } from '@/hooks/useShifts';
+import { listPageItems } from '@/utils/paging';
 
 const VIEWS = ['actionable', 'upcoming', 'finished'] as const;
 type ShiftView = (typeof VIEWS)[number];
@@ -42,7 +43,7 @@ export function WorkedShiftsScreen() {
   const view = selectedView ?? defaultView;
   const listQuery = useShifts(view === 'upcoming' ? 'upcoming' : 'finished');
   const query = view === 'actionable' ? actionableQuery : listQuery;
-  const listedShifts = listQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const listedShifts = listPageItems(listQuery.data);
 
   // A shift becomes actionable when its end passes, and no live update announces that.
   const { refetch: refetchActionable } = actionableQuery;

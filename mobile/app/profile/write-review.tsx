@@ -6,16 +6,17 @@ import { AppText } from '@/components/AppText';
 import { StarField } from '@/components/reviews/StarField';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMe } from '@/hooks/useMe';
 import { useCreateReview } from '@/hooks/useReviews';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showToast } from '@/store/toast';
 import { formatName } from '@/utils/format';
 
-export function WriteReviewScreen({ navigation, route }: ScreenProps<'WriteReview'>) {
+export function WriteReviewScreen({ route }: ScreenProps<'WriteReview'>) {
   const { shiftId, targetName } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { role } = useMe().user;
   const createReview = useCreateReview();
   const form = useSchemaForm({
@@ -23,8 +24,7 @@ export function WriteReviewScreen({ navigation, route }: ScreenProps<'WriteRevie
     schema: reviewContentSchema,
     async onSubmit(content) {
       await createReview.mutateAsync({ ...content, shiftId });
-      showToast({ message: t('reviews.posted') });
-      navigation.goBack();
+      closeScreen(t('reviews.posted'));
     },
   });
   useFormDiscardGuard(form);

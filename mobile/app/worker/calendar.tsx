@@ -10,7 +10,6 @@ import { TabScreen } from '@/components/TabScreen';
 import { useMonthUpdatedAt } from '@/hooks/useCalendar';
 import { useCalendarPrefetch } from '@/hooks/useCalendarPrefetch';
 import { useCalendarSelection } from '@/hooks/useCalendarSelection';
-import { useToday } from '@/store/clock';
 
 const VIEWS = ['month', 'day'] as const;
 type CalendarView = (typeof VIEWS)[number];
@@ -38,7 +37,6 @@ const CalendarControls = memo(function CalendarControls({
 });
 
 export function CalendarScreen() {
-  const today = useToday();
   const [view, setView] = useState<CalendarView>('month');
   const selection = useCalendarSelection();
   const dataUpdatedAt = useMonthUpdatedAt(selection.month);
@@ -53,7 +51,7 @@ export function CalendarScreen() {
       ) : (
         <DayView
           controls={controls}
-          date={selection.selectedDate ?? today}
+          date={selection.dayViewDate}
           onSelectDate={selection.selectDate}
         />
       )}

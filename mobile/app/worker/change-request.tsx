@@ -1,7 +1,6 @@
 import type { ChangeRequest } from '@inlay/core/api/change-requests';
 import type { Shift } from '@inlay/core/api/shifts';
 import { hasPendingChange } from '@inlay/core/rules/shifts';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -15,6 +14,7 @@ import { QueryContent } from '@/components/ScrollContent';
 import { OutcomeComparison } from '@/components/shifts/OutcomeComparison';
 import { ShiftHeading } from '@/components/shifts/ShiftHeading';
 import { StackScreen } from '@/components/StackScreen';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useAcceptChangeRequest, useRequestCorrection, useShift } from '@/hooks/useShifts';
 
 function getPendingRequest(shift: Shift | undefined): ChangeRequest | null {
@@ -23,13 +23,13 @@ function getPendingRequest(shift: Shift | undefined): ChangeRequest | null {
 
 function CorrectionButton({ requestId }: { requestId: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const requestCorrection = useRequestCorrection();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function sendNote(note: string) {
     await requestCorrection.mutateAsync({ id: requestId, note });
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

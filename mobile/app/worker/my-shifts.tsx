@@ -17,6 +17,7 @@ import { useAppliedPostings } from '@/hooks/useApplications';
 import { isBookedOn, useActionableShifts, useShiftsWithTodayFirst } from '@/hooks/useShifts';
 import { useToday } from '@/store/clock';
 import { formatDate, formatName } from '@/utils/format';
+import { listPageItems } from '@/utils/paging';
 
 const EMPTY_ICONS = {
   upcoming: 'calendar',
@@ -67,7 +68,7 @@ export function MyShiftsScreen() {
   const query = useShiftsWithTodayFirst(group, today);
   const appliedQuery = useAppliedPostings();
   const actionableQuery = useActionableShifts();
-  const actionableShifts = actionableQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const actionableShifts = listPageItems(actionableQuery.data);
 
   function renderShift(shift: Shift, previousShift: Shift | undefined) {
     if (isBookedOn(shift, today)) return <TodayShiftCard shift={shift} />;

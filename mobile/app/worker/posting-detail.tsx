@@ -2,11 +2,13 @@ import type { PostingDetail } from '@inlay/core/api/postings';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Layout';
 import { ApplyFooter } from '@/components/postings/ApplyFooter';
 import { ApplyResultsSheet, BatchApplyFooter } from '@/components/postings/BatchApply';
 import { OtherDatesCard } from '@/components/postings/OtherDatesCard';
 import { PostingTags } from '@/components/postings/PostingTags';
 import { TermsCard } from '@/components/postings/TermsCard';
+import { ClinicFacts } from '@/components/profile/ClinicFacts';
 import { ClinicOverview } from '@/components/profile/ClinicOverview';
 import { QueryFallback, RefreshFailureNotice } from '@/components/QueryFallback';
 import { RefreshableContent } from '@/components/ScrollContent';
@@ -62,10 +64,13 @@ function PostingDetailView({ postingId }: { postingId: string }) {
           <>
             <TermsCard terms={posting}>
               <AppText bold>{formatName(posting.clinic.name)}</AppText>
+              <Row wrap gap="md">
+                <ClinicFacts clinic={posting.clinic} />
+              </Row>
               <PostingTags posting={posting} />
             </TermsCard>
             {hasOtherInvitations && <OtherDatesCard selection={selection} />}
-            <ClinicOverview clinic={posting.clinic} distanceKm={posting.distanceKm} />
+            <ClinicOverview clinic={posting.clinic} />
             {!hasOtherInvitations && <OtherDatesCard selection={selection} />}
           </>
         ) : (

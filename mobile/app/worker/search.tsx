@@ -14,8 +14,10 @@ import { TabScreen } from '@/components/TabScreen';
 import { useWorkerProfile } from '@/hooks/useMe';
 import { useSearchFilters } from '@/hooks/useSearchFilters';
 import { useSearchLocation } from '@/hooks/useSearchLocation';
+import { useTabRefresh } from '@/hooks/useTabRefresh';
 
 const VIEWS = ['list', 'map'] as const;
+const QUERY_ROOTS = ['postings'] as const;
 
 export function SearchScreen() {
   const { t } = useTranslation();
@@ -24,6 +26,8 @@ export function SearchScreen() {
   const filterState = useSearchFilters();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [sort, setSort] = useState<PostingSort>('start');
+  // Live updates cover only the worker's own area.
+  useTabRefresh(QUERY_ROOTS);
 
   // The prefecture filter replaces the profile's area.
   const { prefecture } = filterState.filters;

@@ -6,10 +6,9 @@ import { Card } from '@/components/Card';
 import { useAvailabilityActions } from '@/hooks/useAvailabilityActions';
 import { useDaySuggestions } from '@/hooks/useCalendar';
 import { useSaveArea, useWorkerProfile } from '@/hooks/useMe';
-import { showToast } from '@/store/toast';
 import { HOUR_PRESETS } from '@/utils/availability';
+import { showErrorToast } from '@/utils/errorToasts';
 import { formatDate } from '@/utils/format';
-import { getErrorMessage } from '@/utils/requestError';
 
 interface EmptyDayProps {
   date: string;
@@ -20,7 +19,7 @@ function WiderRadiusButton({ count, radiusKm }: { count: number; radiusKm: numbe
   const { t } = useTranslation();
   const { lat, lng } = useWorkerProfile();
   const saveArea = useSaveArea();
-  const showError = (error: Error) => showToast({ message: getErrorMessage(error), isError: true });
+
   return (
     <Button
       needsConnection
@@ -28,7 +27,7 @@ function WiderRadiusButton({ count, radiusKm }: { count: number; radiusKm: numbe
       icon="maximize-2"
       label={t('calendar.suggestions.widerRadius', { count, radiusKm })}
       isLoading={saveArea.isPending}
-      onPress={() => saveArea.mutate({ lat, lng, radiusKm }, { onError: showError })}
+      onPress={() => saveArea.mutate({ lat, lng, radiusKm }, { onError: showErrorToast })}
     />
   );
 }

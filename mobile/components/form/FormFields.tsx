@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { ChoiceField, type ChoiceFieldProps } from '@/components/form/ChoiceField';
 import { CodeField } from '@/components/form/CodeField';
-import { DateField, TimeField } from '@/components/form/DateTimeFields';
+import { TimeField } from '@/components/form/DateTimeFields';
 import { useFieldBinding } from '@/components/form/formState';
 import { PasswordField } from '@/components/form/PasswordField';
 import { PrefectureField } from '@/components/form/PrefectureField';
@@ -31,10 +31,6 @@ export function FormChoice<Value extends string | number>(
 
 export function FormPrefecture(props: UnboundProps<ComponentProps<typeof PrefectureField>>) {
   return <PrefectureField {...props} {...useFieldBinding<number | null>()} />;
-}
-
-export function FormDate(props: UnboundProps<ComponentProps<typeof DateField>>) {
-  return <DateField {...props} {...useFieldBinding<string>()} />;
 }
 
 export function FormTime(props: UnboundProps<ComponentProps<typeof TimeField>>) {

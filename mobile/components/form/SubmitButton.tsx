@@ -1,7 +1,12 @@
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/Button';
-import { groupByTopLevelField, useFormContext, useSubmitError } from '@/components/form/formState';
+import {
+  groupByTopLevelField,
+  submitForm,
+  useFormContext,
+  useSubmitError,
+} from '@/components/form/formState';
 import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { getErrorMessage, RequestError } from '@/utils/requestError';
@@ -31,7 +36,7 @@ export function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'isLoading'>) 
         needsConnection
         {...props}
         isLoading={isSubmitting}
-        onPress={() => void form.handleSubmit()}
+        onPress={() => submitForm(form)}
       />
     </Column>
   );

@@ -12,6 +12,11 @@ export function groupByTopLevelField(fieldErrors: FieldErrors): FieldErrors {
   );
 }
 
+/** `handleSubmit` would start a second submission while one is running. */
+export function submitForm(form: Pick<AnyFormApi, 'store' | 'handleSubmit'>): void {
+  if (!form.store.state.isSubmitting) void form.handleSubmit();
+}
+
 /** The form clears its `onServer` error on the next change or submission. */
 export function setSubmitError(form: AnyFormApi, submitError: unknown): void {
   form.setErrorMap({ onServer: { submitError } });

@@ -15,6 +15,7 @@ import { useToday } from '@/store/clock';
 import type { UnsentMessage } from '@/store/unsentMessages';
 import { formatName } from '@/utils/format';
 import { formatPastDay, isSameJapanDate } from '@/utils/formatDay';
+import { loadNextPage } from '@/utils/paging';
 
 /** A new message scrolls into view near the end of the list, and moves nothing further up. */
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
@@ -31,10 +32,6 @@ export function MessageList({ thread }: { thread: Thread }) {
   useEffect(() => {
     if (newestUnsentId) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestUnsentId]);
-
-  function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
 
   if (messages.length === 0) {
     return (
@@ -62,7 +59,7 @@ export function MessageList({ thread }: { thread: Thread }) {
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onEndReached={loadOlderMessages}
+      onEndReached={() => void loadNextPage(query)}
       onEndReachedThreshold={1}
       ListHeaderComponent={<RefreshFailureNotice query={query} />}
       ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}

@@ -103,7 +103,7 @@ export function InviteeSelector({ role, postingId, selectedIds, onChange }: Invi
         <Button
           isCompact
           variant="text"
-          label={t('postings.showMore')}
+          label={t('common.showMore')}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -3,7 +3,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
@@ -11,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { CheckboxRow } from '@/components/postings/CheckboxRow';
 import { BookingStateTags } from '@/components/postings/PostingTags';
 import { ScheduleText } from '@/components/postings/ScheduleText';
+import { ShowMoreButton } from '@/components/ShowMoreButton';
 import { StatusTag } from '@/components/StatusTag';
 import type { OtherDateSelection } from '@/hooks/useOtherDateSelection';
 import { formatSchedule, formatWage } from '@/utils/format';
@@ -98,16 +98,7 @@ export function OtherDatesCard({ selection }: { selection: OtherDateSelection })
           />
         </Fragment>
       ))}
-      {query.hasNextPage && (
-        <Button
-          isCompact
-          needsConnection
-          variant="text"
-          label={t('postings.showMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Card>
   );
 }

@@ -6,20 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { IconText } from '@/components/IconText';
 import { Row } from '@/components/Layout';
 import { PostingTags } from '@/components/postings/PostingTags';
 import { ScheduleText } from '@/components/postings/ScheduleText';
-import { Rating } from '@/components/Rating';
+import { ClinicFacts } from '@/components/profile/ClinicFacts';
 import { spacing } from '@/constants/theme';
-import {
-  formatDistance,
-  formatName,
-  formatPrefecture,
-  formatTimeRange,
-  formatWage,
-  formatYen,
-} from '@/utils/format';
+import { formatName, formatTimeRange, formatWage, formatYen } from '@/utils/format';
 
 interface PostingCardProps {
   posting: PostingDetail;
@@ -31,7 +23,7 @@ interface PostingCardProps {
 export const PostingCard = memo(function PostingCard({ posting, showsDate }: PostingCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clinic, distanceKm } = posting;
+  const { clinic } = posting;
   const expectedPay = formatYen(calculatePay(posting.wage, posting));
 
   return (
@@ -58,13 +50,7 @@ export const PostingCard = memo(function PostingCard({ posting, showsDate }: Pos
         <AppText variant="caption" bold>
           {formatWage(posting.wage)}
         </AppText>
-        <IconText
-          icon="map-pin"
-          text={
-            distanceKm === null ? formatPrefecture(clinic.prefecture) : formatDistance(distanceKm)
-          }
-        />
-        <Rating {...clinic} />
+        <ClinicFacts clinic={clinic} />
       </Row>
       <PostingTags posting={posting} />
     </Card>

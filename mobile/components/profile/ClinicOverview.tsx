@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { IconText } from '@/components/IconText';
+import { Row } from '@/components/Layout';
 import { ClinicLocationMap } from '@/components/map/ClinicLocationMap';
+import { ClinicFacts } from '@/components/profile/ClinicFacts';
 import { QueryFallback } from '@/components/QueryFallback';
-import { Rating } from '@/components/Rating';
 import { RecentReviewsCard } from '@/components/reviews/RecentReviewsCard';
 import { ServerImage } from '@/components/ServerImage';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useClinicDetail } from '@/hooks/useClinicDetail';
-import { formatDistance, formatName, formatPrefecture } from '@/utils/format';
+import { formatName, formatPrefecture } from '@/utils/format';
 
 const PHOTO_WIDTH = 228;
 
@@ -40,13 +40,8 @@ function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
   );
 }
 
-interface ClinicOverviewProps {
-  clinic: ClinicSummary;
-  distanceKm?: number | null;
-}
-
 /** A clinic as a worker sees it on a posting or a shift. Only photos and reviews need a connection. */
-export function ClinicOverview({ clinic, distanceKm = null }: ClinicOverviewProps) {
+export function ClinicOverview({ clinic }: { clinic: ClinicSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useClinicDetail(clinic.id);
@@ -58,11 +53,12 @@ export function ClinicOverview({ clinic, distanceKm = null }: ClinicOverviewProp
         <AppText role="heading" variant="title">
           {formatName(clinic.name)}
         </AppText>
-        <Rating {...clinic} />
+        <Row wrap gap="md">
+          <ClinicFacts clinic={clinic} />
+        </Row>
         <AppText selectable variant="label">
           {formatPrefecture(clinic.prefecture)} {clinic.addressText}
         </AppText>
-        {distanceKm !== null && <IconText icon="map-pin" text={formatDistance(distanceKm)} />}
         <ClinicLocationMap clinic={clinic} />
       </Card>
       {!query.data && clinic.ratingCount > 0 && (

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TabDefinition } from '@/app/navigation/types';
+import type { TabDefinition, TabName } from '@/app/navigation/types';
 import { AppText } from '@/components/AppText';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
@@ -60,6 +60,13 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps & { tabs: TabDefinition[] }) {
+  function openTab(name: TabName) {
+    // The active tab's list scrolls to its top on this event.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map((tab, index) => (
@@ -67,7 +74,7 @@ export function TabBar({
           key={tab.name}
           tab={tab}
           isActive={index === state.index}
-          onPress={() => navigation.navigate(tab.name)}
+          onPress={() => openTab(tab.name)}
         />
       ))}
     </View>

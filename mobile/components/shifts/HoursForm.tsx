@@ -4,7 +4,6 @@ import { getWorkedMinutes } from '@inlay/core/rules/pay';
 import { toWorkPeriod, type ActualHours } from '@inlay/core/rules/shift-outcomes';
 import { getExpectedHours, hasEnded } from '@inlay/core/rules/shifts';
 import { getJapanTime } from '@inlay/core/rules/time';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { HoursFields, toFormValues } from '@/components/shifts/HoursFields';
 import { PayBreakdown } from '@/components/shifts/PayBreakdown';
 import { ShiftHeading } from '@/components/shifts/ShiftHeading';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getNow } from '@/store/clock';
@@ -50,14 +50,14 @@ interface HoursFormProps {
 
 /** Start, end and break, with the pay updating as they change. It leaves the screen on success. */
 export function HoursForm({ shift, hint, submitLabel, onSubmit }: HoursFormProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [openedAt] = useState(getNow);
   const form = useSchemaForm({
     defaultValues: toFormValues(getInitialHours(shift, openedAt)),
     schema: actualHoursInput,
     async onSubmit(hours) {
       await onSubmit(hours);
-      navigation.goBack();
+      closeScreen();
     },
   });
   useFormDiscardGuard(form);

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { PostingCard } from '@/components/postings/PostingCard';
 import { QueryFallback } from '@/components/QueryFallback';
+import { ShowMoreButton } from '@/components/ShowMoreButton';
 import type { useAppliedPostings } from '@/hooks/useApplications';
+import { listPageItems } from '@/utils/paging';
 
 export function WaitingApplications({ query }: { query: ReturnType<typeof useAppliedPostings> }) {
   const { t } = useTranslation();
-  const postings = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const postings = listPageItems(query.data);
   if (postings.length === 0 && !query.isLoadingError) return null;
   return (
     <Column gap="md">
@@ -19,16 +20,7 @@ export function WaitingApplications({ query }: { query: ReturnType<typeof useApp
       {postings.map((posting) => (
         <PostingCard key={posting.id} posting={posting} showsDate />
       ))}
-      {query.hasNextPage && (
-        <Button
-          isCompact
-          needsConnection
-          variant="text"
-          label={t('shifts.showMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Column>
   );
 }

@@ -18,6 +18,13 @@ export function failAsUnreachable(_request, config) {
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 }
 
+export function answerAfter(delayMs, answer) {
+  return async (request, config) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return typeof answer === 'function' ? answer(request, config) : answer;
+  };
+}
+
 /** Answers nothing until the client's own timeout. */
 export function waitUntilTimeout(_request, config) {
   return new Promise((_resolve, reject) => {

@@ -66,7 +66,6 @@ export function buildPosting(overrides = {}) {
     status: 'open',
     revision: 1,
     createdAt: USER.createdAt,
-    distanceKm: 2.2,
     applyBlock: null,
     application: null,
     shiftId: null,

@@ -1,0 +1,20 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { loadNextPage } from '@/utils/paging';
+
+/** Loads the next page of a list that is part of a larger screen. */
+export function ShowMoreButton({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) return null;
+  return (
+    <Button
+      isCompact
+      needsConnection
+      variant="text"
+      label={t('common.showMore')}
+      isLoading={query.isFetchingNextPage}
+      onPress={() => void loadNextPage(query)}
+    />
+  );
+}
