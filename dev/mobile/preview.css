@@ -8,3 +8,8 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* A phone uses a switch's `thumbColor` in both states. The browser turns it teal when on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

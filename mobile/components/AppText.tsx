@@ -19,6 +19,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="standard"
       {...props}
       style={[
         styles.base,

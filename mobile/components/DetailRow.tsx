@@ -27,5 +27,5 @@ export function DetailRow({ label, value, isEmphasized }: DetailRowProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 0, maxWidth: '50%' },
+  label: { flexShrink: 0, maxWidth: '62%' },
 });

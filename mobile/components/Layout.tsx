@@ -1,8 +1,13 @@
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { spacing } from '@/constants/theme';
 
+const GAPS = { ...spacing, none: 0 };
+type Gap = keyof typeof GAPS;
+
 interface FlexProps extends ViewProps {
-  gap?: keyof typeof spacing | 'none';
+  gap?: Gap;
+  /** The gap between the lines of a wrapping row, where it differs from `gap`. */
+  rowGap?: Gap;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   wrap?: boolean;
@@ -13,6 +18,7 @@ interface FlexProps extends ViewProps {
 function Flex({
   direction,
   gap = 'sm',
+  rowGap = gap,
   align,
   justify,
   wrap,
@@ -22,7 +28,8 @@ function Flex({
 }: FlexProps & { direction: 'row' | 'column' }) {
   const flexStyle: FlexStyle = {
     flexDirection: direction,
-    gap: gap === 'none' ? 0 : spacing[gap],
+    columnGap: GAPS[gap],
+    rowGap: GAPS[rowGap],
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : undefined,

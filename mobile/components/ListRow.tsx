@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -12,11 +12,18 @@ interface ListRowProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
-  accessory?: ReactNode;
+
   onPress?(): void;
 }
 
-export function ListRow({ icon, tone, title, subtitle, accessory, onPress }: ListRowProps) {
+export function ListRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  onPress,
+  children,
+}: PropsWithChildren<ListRowProps>) {
   return (
     <Card onPress={onPress} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
@@ -27,8 +34,8 @@ export function ListRow({ icon, tone, title, subtitle, accessory, onPress }: Lis
             {subtitle}
           </AppText>
         )}
+        {children}
       </Column>
-      {accessory}
       {onPress && <Icon name="chevron-right" color="hint" />}
     </Card>
   );

@@ -1,4 +1,3 @@
-import { formatDistanceToNowStrict } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -7,16 +6,14 @@ import { Row } from '@/components/Layout';
 import { spacing, tones } from '@/constants/theme';
 import { useNow } from '@/store/clock';
 import { useIsOnline } from '@/store/connection';
-import { getDateLocale } from '@/utils/format';
+import { formatAge } from '@/utils/format';
 
 function CopyAge({ dataUpdatedAt }: { dataUpdatedAt: number }) {
   const { t } = useTranslation();
   // Subscribes to the clock so that the age keeps counting.
   useNow();
-  const age = formatDistanceToNowStrict(dataUpdatedAt, {
-    addSuffix: true,
-    locale: getDateLocale(),
-  });
+  const age = formatAge(dataUpdatedAt);
+  if (age === null) return null;
   return (
     <AppText variant="caption" color="warning">
       {t('common.offline.copyAge', { age })}

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { colors, spacing } from '@/constants/theme';
+import { colors, spacing, type Tone } from '@/constants/theme';
 import { useIsOnline } from '@/store/connection';
 import { getErrorMessage } from '@/utils/requestError';
 
@@ -47,18 +47,24 @@ export function QueryFallback({ query }: { query: QueryStatus }) {
   );
 }
 
+interface RetryNoticeProps {
+  query: QueryStatus;
+  message: string;
+  tone?: Tone;
+}
+
+export function RetryNotice({ query, message, tone = 'warning' }: RetryNoticeProps) {
+  const { t } = useTranslation();
+  const action = { label: t('common.retry'), onPress: () => void query.refetch() };
+  return <Notice tone={tone} message={message} action={action} />;
+}
+
 /** Says that the data on screen is from before a refresh that failed. */
 export function RefreshFailureNotice({ query }: { query: QueryStatus }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline || !query.error || query.isFetching || query.data === undefined) return null;
-  return (
-    <Notice
-      tone="warning"
-      message={t('common.refreshFailed')}
-      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-    />
-  );
+  return <RetryNotice query={query} message={t('common.refreshFailed')} />;
 }
 
 const styles = StyleSheet.create({

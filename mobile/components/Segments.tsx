@@ -4,7 +4,7 @@ import { CountBadge } from '@/components/CountBadge';
 import { Touchable } from '@/components/Touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
-interface SegmentsProps<Value> {
+export interface SegmentsProps<Value> {
   options: readonly { value: Value; label: string; badgeCount?: number }[];
   value: Value | null;
   onChange(value: NoInfer<Value>): void;

@@ -9,15 +9,14 @@ interface StatTileProps {
   icon: IconName;
   label: string;
   value: string;
-  onPress?(): void;
 }
 
 const MAX_FIGURE_LENGTH = 6;
 
 /** Two share a `<Row wrap align="stretch">`. */
-export function StatTile({ icon, label, value, onPress }: StatTileProps) {
+export function StatTile({ icon, label, value }: StatTileProps) {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card style={styles.tile}>
       <IconText icon={icon} text={label} />
       <AppText
         variant={value.length > MAX_FIGURE_LENGTH ? 'title' : 'figure'}

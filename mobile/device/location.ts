@@ -4,7 +4,7 @@ import { roundDegrees } from '@/utils/mapGeometry';
 
 export type LocationPermission = `${Location.PermissionStatus}`;
 export type LocationFailure = 'denied' | 'outside_japan' | 'unavailable';
-export type LocationResult =
+type LocationResult =
   { coordinates: Coordinates; failure: null } | { coordinates: null; failure: LocationFailure };
 
 const POSITION_TIMEOUT_MS = 15_000;

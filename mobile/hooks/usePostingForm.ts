@@ -5,7 +5,7 @@ import { getMinimumWage } from '@inlay/core/rules/minimum-wages';
 import { findScheduleViolation } from '@inlay/core/rules/postings';
 import { t } from 'i18next';
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useMe } from '@/hooks/useMe';
+import { useOwnClinic } from '@/hooks/useMe';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getNow } from '@/store/clock';
 import { requestConfirmation } from '@/store/confirmation';
@@ -33,12 +33,6 @@ function buildFormSchema(savedSchedule: PostingFormOptions['savedSchedule']) {
   });
 }
 
-export function useClinicPrefecture(): number {
-  const { clinic } = useMe();
-  if (!clinic) throw new Error('useClinicPrefecture was called for an account with clinic=null');
-  return clinic.prefecture;
-}
-
 async function confirmWage(wage: number, prefecture: number): Promise<boolean> {
   const minimumWage = getMinimumWage(prefecture);
   if (wage >= minimumWage.yen) return true;
@@ -56,7 +50,7 @@ async function confirmWage(wage: number, prefecture: number): Promise<boolean> {
 }
 
 export function usePostingForm({ template, savedSchedule, onSubmit }: PostingFormOptions) {
-  const prefecture = useClinicPrefecture();
+  const { prefecture } = useOwnClinic();
   const form = useSchemaForm({
     defaultValues: {
       role: template?.role ?? 'hygienist',

@@ -1,11 +1,13 @@
 import { toFieldErrors, validateInput } from '@inlay/core/errors/field-errors';
 import { createFormHook, revalidateLogic } from '@tanstack/react-form';
 import { useEffect, useRef } from 'react';
+import { Text } from 'react-native';
 import type { z } from 'zod';
 import {
   FormChoice,
   FormCode,
   FormPassword,
+  FormPhone,
   FormPrefecture,
   FormText,
   FormTime,
@@ -24,6 +26,7 @@ const { useAppForm } = createFormHook({
   formContext,
   fieldComponents: {
     Text: FormText,
+    Phone: FormPhone,
     Password: FormPassword,
     Code: FormCode,
     Choice: FormChoice,

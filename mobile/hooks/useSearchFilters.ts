@@ -1,8 +1,8 @@
 import { minWageField } from '@inlay/core/api/search';
 import { toFieldErrors, validateInput } from '@inlay/core/errors/field-errors';
 import type { Qualification } from '@inlay/core/rules/enums';
-import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
+import { useDebouncedText } from '@/hooks/useDebouncedText';
 import { useWorkerProfile } from '@/hooks/useMe';
 import { useToday } from '@/store/clock';
 
@@ -16,20 +16,7 @@ interface FilterSelection {
 
 /** `text` follows each keystroke. `value` and `error` follow once typing pauses. */
 function useMinWageInput() {
-  const [text, setText] = useState('');
-  const [debouncedText, setDebouncedText] = useState('');
-  const scheduleUpdate = useMemo(() => debounce(setDebouncedText, WAGE_DEBOUNCE_MS), []);
-  useEffect(() => scheduleUpdate.cancel, [scheduleUpdate]);
-
-  function changeText(nextText: string) {
-    setText(nextText);
-    scheduleUpdate(nextText);
-  }
-
-  function clearText() {
-    changeText('');
-    scheduleUpdate.flush();
-  }
+  const { text, debouncedText, changeText, clearText } = useDebouncedText(WAGE_DEBOUNCE_MS);
 
   const result = debouncedText.trim() === '' ? null : validateInput(minWageField, debouncedText);
   const error = result?.error && toFieldErrors(result.error).body;

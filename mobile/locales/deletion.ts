@@ -53,11 +53,10 @@ export const deletion = defineMessages({
   ja: {
     title: 'アカウントの削除',
     booked: {
-      worker: '確定済みのシフトが{{count}}件あります。完了またはキャンセルのあとに退会できます。',
-      clinic:
-        '確定済みのシフトが{{count}}件あります。先に勤務完了の確認かキャンセルをしてください。',
+      worker: '確定済みの勤務が{{count}}件あります。完了またはキャンセルのあとに退会できます。',
+      clinic: '確定済みの勤務が{{count}}件あります。先に勤務完了の確認かキャンセルをしてください。',
     },
-    viewShifts: 'シフトを確認する',
+    viewShifts: '勤務を確認する',
     pendingChanges:
       '未回答の変更依頼があります。このまま削除すると変更は反映されず、勤務記録と報酬は現在の内容のままになります。',
     owedPay: '未払いの報酬',
@@ -88,7 +87,7 @@ export const deletion = defineMessages({
         clinic: 'レビューと勤務の記録は、医院名を除いて残ります。',
       },
     },
-    submit: '退会する',
+    submit: 'アカウントを削除して退会',
     confirmTitle: '本当に退会しますか？',
     confirmMessage:
       'この操作は取り消せません。同じ電話番号で再登録はできますが、履歴や評価は引き継がれません。',

@@ -35,7 +35,7 @@ export const messages = defineMessages({
       worker: '勤務が確定すると、ここで医院と連絡を取れます。',
       clinic: '応募者を採用すると、ここで連絡を取れます。',
     },
-    noThreadsAction: { worker: '募集をさがす', clinic: '募集を見る' },
+    noThreadsAction: { worker: '募集を探す', clinic: '募集を見る' },
     noMessages: 'メッセージはまだありません',
     firstMessageHint: {
       worker: 'あいさつや、持ち物・入口の確認にお使いください。',

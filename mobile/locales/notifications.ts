@@ -23,7 +23,6 @@ export const notifications = defineMessages({
       title: 'Push notifications',
       permissionDenied:
         'Notifications are off for Inlay on this phone, so you may miss messages and cancellations.',
-      openSystemSettings: 'Open phone settings',
       newPostingsHint:
         'New shifts are announced at most once an hour unless they start within 3 hours, and never from 22:00 to 07:00 Japan time.',
       accountHint: 'Important notices about your account are always sent.',
@@ -50,7 +49,6 @@ export const notifications = defineMessages({
       title: 'プッシュ通知',
       permissionDenied:
         'この端末では通知がオフになっています。メッセージやキャンセルの連絡を見逃すおそれがあります。',
-      openSystemSettings: '端末の設定を開く',
       newPostingsHint:
         '新着の募集は1時間に1回までにまとめ、開始まで3時間以内のものはすぐに通知します。22時〜翌7時は通知しません。',
       accountHint: 'アカウントに関する大切なお知らせは、常に通知します。',

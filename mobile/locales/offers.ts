@@ -28,7 +28,7 @@ export const offers = defineMessages({
     note: 'Message (optional)',
     noteHint: 'Days, hours, pay and a start date make it easier to decide.',
     send: 'Send offer',
-    sent: 'Your offer is sent.',
+    sent: 'Offer sent.',
     openThread: 'Message {{name}}',
     actions: {
       accept: {
@@ -52,7 +52,7 @@ export const offers = defineMessages({
     },
   },
   ja: {
-    title: '直接雇用オファー',
+    title: '直接雇用のオファー',
     cardTitle: '直接雇用のオファー',
     historyHint: { worker: 'これまでに届いたオファー', clinic: '送ったオファーと回答' },
     empty: 'オファーはまだありません',

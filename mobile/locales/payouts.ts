@@ -2,7 +2,7 @@ import { defineMessages } from '@/locales/defineMessages';
 
 export const payouts = defineMessages({
   en: {
-    statuses: { pending: 'Pending', paid: 'Paid' },
+    statuses: { pending: 'Payout pending', paid: 'Paid' },
     earnings: {
       title: 'Earnings',
       monthTitle: 'Earnings in {{month}}',
@@ -131,7 +131,7 @@ export const payouts = defineMessages({
       holderHint: '通帳のとおりに、ひらがな・カタカナ・英字で入力してください。',
       holderExample: '例：ヤマダ ハナコ',
       holderPreview: '振込時の表記',
-      password: 'インレーのパスワード',
+      password: 'Inlayのパスワード',
       passwordHint: 'ログイン用のパスワードです。口座の暗証番号ではありません。',
     },
   },

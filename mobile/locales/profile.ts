@@ -12,9 +12,7 @@ export const profile = defineMessages({
     displayName: 'Name',
     qualification: 'Qualification',
     desiredWage: 'Desired hourly wage',
-    yen: 'yen',
     homePrefecture: 'Home prefecture',
-    radius: 'Search radius',
     clinicName: 'Clinic name',
     prefecture: 'Prefecture',
     address: 'Address',
@@ -31,8 +29,8 @@ export const profile = defineMessages({
     atYourClinic: 'At your clinic',
     record: {
       title: 'Work record',
-      completed: 'Shifts worked',
-      lateCancellations: 'Cancelled late',
+      completed: 'Completed shifts',
+      lateCancellations: 'Late cancellations',
       noShows: 'No-shows',
       times: '{{count}}',
       hint: 'A cancellation is late when it is made less than 24 hours before the start.',
@@ -56,6 +54,7 @@ export const profile = defineMessages({
     favourites: {
       title: 'Favourites',
       hint: 'People you can invite to a shift',
+      tag: 'Favourite',
       add: 'Add to favourites',
       remove: 'Remove from favourites',
       empty: 'No favourites yet',
@@ -101,9 +100,7 @@ export const profile = defineMessages({
     displayName: 'お名前',
     qualification: '職種',
     desiredWage: '希望時給',
-    yen: '円',
     homePrefecture: 'お住まいの都道府県',
-    radius: '探す範囲',
     clinicName: '医院名',
     prefecture: '都道府県',
     address: '住所',
@@ -111,7 +108,7 @@ export const profile = defineMessages({
     coordinates: '緯度・経度',
     coordinatesHint: '地図アプリから貼り付けるか、院内で下のボタンを押してください。',
     edit: { worker: 'プロフィールを編集', clinic: '医院情報を編集' },
-    editHint: 'お名前・希望時給・探す範囲',
+    editHint: 'お名前・希望時給・探すエリア',
     workerTitle: 'プロフィール',
     desiredWageShort: '希望時給',
     rating: '評価',
@@ -145,6 +142,7 @@ export const profile = defineMessages({
     favourites: {
       title: 'お気に入り',
       hint: '募集に招待できる方',
+      tag: 'お気に入り',
       add: 'お気に入りに追加',
       remove: 'お気に入りから外す',
       empty: 'お気に入りはまだいません',
@@ -170,7 +168,7 @@ export const profile = defineMessages({
     reverification: {
       title: '再確認が必要になります',
       qualification:
-        '新しい職種の書類を提出し、確認が完了するまで応募できません。選考中の応募は取り下げられます。',
+        '新しい職種の書類を提出し、確認が完了するまで応募できません。回答待ちの応募は取り下げられます。',
       document:
         '内容を変更した場合、確認が完了するまで応募や採用はできません。確定済みの勤務はそのままです。',
       clinic:

@@ -21,7 +21,6 @@ export const search = defineMessages({
     shiftCount: '{{total}} shifts',
     shiftCount_one: '1 shift',
     locating: 'Finding your location…',
-    openSettings: 'Open phone settings',
     fallback: {
       denied: 'Location access is off, so this shows your home prefecture, {{prefecture}}.',
       outside_japan:
@@ -71,7 +70,6 @@ export const search = defineMessages({
     },
     shiftCount: '{{total}}件の募集',
     locating: '現在地を確認しています…',
-    openSettings: '端末の設定を開く',
     fallback: {
       denied: '位置情報がオフのため、お住まいの{{prefecture}}の募集を表示しています。',
       outside_japan: '現在地が日本国外のため、お住まいの{{prefecture}}の募集を表示しています。',

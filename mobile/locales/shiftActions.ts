@@ -136,7 +136,7 @@ export const shiftActions = defineMessages({
     objection: {
       title: '異議の申し立て',
       action: '記録に異議を申し立てる',
-      hint: '内容は医院とインレー運営に届きます。実際の開始・終了時刻を書いてください。',
+      hint: '内容は医院と運営に届きます。実際の開始・終了時刻を書いてください。',
       noteLabel: '実際の状況',
       send: '異議を送る',
       noShow: '医院が無断欠勤として記録しました。事実と異なる場合は、異議を申し立てられます。',
@@ -145,9 +145,8 @@ export const shiftActions = defineMessages({
         postedHours: '募集時より{{duration}}短い時間で確定されました。差額は{{amount}}です。',
       },
       open: {
-        worker: '医院とインレー運営に届いています。',
-        clinic:
-          '申し出のとおりであれば、記録を変更してください。異なる場合は、インレー運営が確認します。',
+        worker: '医院と運営に届いています。',
+        clinic: '申し出のとおりであれば、記録を変更してください。異なる場合は、運営が確認します。',
       },
       resolved: 'この申し立ては解決済みです。',
     },

@@ -1,11 +1,14 @@
+import type { ClinicSummary } from '@inlay/core/api/profiles';
+import { QUALIFICATIONS } from '@inlay/core/rules/enums';
 import { getPrefectureName } from '@inlay/core/rules/prefectures';
 import {
   getJapanDate,
   getJapanTime,
+  MINUTE_MS,
   type DatedTimeRange,
   type TimeRange,
 } from '@inlay/core/rules/time';
-import { format, parseISO } from 'date-fns';
+import { format, formatDistanceToNowStrict, parseISO } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
 import { t } from 'i18next';
@@ -24,7 +27,7 @@ const DATE_PATTERNS = {
   shortWeekday: { ja: 'E', en: 'EEE' },
 };
 
-export function getDateLocale() {
+function getDateLocale() {
   return getLanguage() === 'ja' ? ja : enGB;
 }
 
@@ -37,6 +40,12 @@ export function formatDate(date: string, style: keyof typeof DATE_PATTERNS = 'sh
 export function formatInstant(isoInstant: string): string {
   const instant = new Date(isoInstant);
   return `${formatDate(getJapanDate(instant))} ${getJapanTime(instant)}`;
+}
+
+/** Returns null for less than a minute. `timestampMs` is by the phone's clock. */
+export function formatAge(timestampMs: number): string | null {
+  if (Date.now() - timestampMs < MINUTE_MS) return null;
+  return formatDistanceToNowStrict(timestampMs, { addSuffix: true, locale: getDateLocale() });
 }
 
 export function formatTimeRange({ start, end }: TimeRange): string {
@@ -70,12 +79,28 @@ export function formatDuration(totalMinutes: number): string {
     : t('common.hoursAndMinutes', { hours, minutes });
 }
 
+export function formatBreak(breakMinutes: number): string {
+  return breakMinutes === 0 ? t('common.none') : formatDuration(breakMinutes);
+}
+
 export function formatDistance(distanceKm: number): string {
   return `${distanceKm.toFixed(distanceKm < 100 ? 1 : 0)} km`;
 }
 
 export function formatPrefecture(code: number): string {
   return getPrefectureName(code, getLanguage());
+}
+
+/** A deleted clinic's `addressText` is null. */
+export function formatAddress({ prefecture, addressText }: ClinicSummary): string {
+  const prefectureName = formatPrefecture(prefecture);
+  return addressText === null
+    ? prefectureName
+    : t('common.address', { prefecture: prefectureName, addressText });
+}
+
+export function listQualificationOptions() {
+  return QUALIFICATIONS.map((value) => ({ value, label: t(`common.qualifications.${value}`) }));
 }
 
 /** A deleted account's name is null. */

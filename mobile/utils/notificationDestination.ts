@@ -2,7 +2,7 @@ import type { NotificationTarget } from '@inlay/core/api/notifications';
 import type { UserRole } from '@inlay/core/rules/enums';
 import type { RootParams, TabName } from '@/app/navigation/types';
 
-export type Destination = {
+type Destination = {
   [Name in keyof RootParams]: undefined extends RootParams[Name]
     ? { name: Name; params?: RootParams[Name] }
     : { name: Name; params: RootParams[Name] };

@@ -60,7 +60,7 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles']) {
 test('two taps mark every remaining Tuesday morning', async ({ server, openApp }) => {
   const page = await openApp(await server.createWorker());
   await pressButton(page, 'Mark every Tuesday left in this month');
-  await selectTab(page, 'Morning');
+  await selectTab(page, 'AM');
 
   const expected = ['2027-02-09', '2027-02-16', '2027-02-23'].map((date) => ({
     date,

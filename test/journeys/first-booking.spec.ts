@@ -70,7 +70,7 @@ test('a new clinic posts, and a new worker marks the day, applies and is booked'
   await pressButton(clinicPage, 'Accept');
   await expect(getText(clinicPage, 'Hana Sample is booked')).toBeVisible();
 
-  await expect(getButton(workerPage, 'View booking')).toBeVisible();
+  await expect(getButton(workerPage, 'View shift')).toBeVisible();
   await pressButton(workerPage, 'Back');
   await expect(getFebruaryCell(workerPage, 12)).toHaveAccessibleName(/Booked 09:00–13:00/);
 });

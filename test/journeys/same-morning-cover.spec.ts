@@ -114,5 +114,5 @@ test('inviting a favourite who has already applied books them', async ({ server,
   await toggleCheckbox(page, 'Aoi Has applied');
   await pressButton(page, 'Send invitations');
 
-  await expect(getButton(page, 'View booking')).toBeVisible();
+  await expect(getButton(page, 'View shift')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import {
   getFebruaryCell,
   getText,
   openPicker,
+  pressRow,
   selectTab,
 } from '../support/page-actions.ts';
 import { loadSampleLogin, LONG_CLINIC_NAME, LONG_WORKER_NAME } from '../support/sample-logins.ts';
@@ -55,6 +56,25 @@ test('calendar with long names, an empty day and no network', async ({ server, o
   await getText(page, LONG_CLINIC_NAME).waitFor();
   await page.context().setOffline(true);
   await captureScreen(page, 'calendar-offline');
+});
+
+test('a weekday and its hours', async ({ server, openApp, t }) => {
+  const page = await openApp(await server.createWorker());
+  await pressRow(page, /every Tuesday|残りの火曜日/);
+  await captureScreen(page, 'calendar-weekday');
+
+  await selectTab(page, t('calendar.hours.custom'));
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'calendar-hours');
+});
+
+test('a posting that an unverified worker opens', async ({ server, openApp, t }) => {
+  await server.createPosting(await server.createClinic());
+  const page = await openApp(await server.createWorker({ verified: 'pending' }));
+  await getFebruaryCell(page, 12).click();
+  await pressRow(page, 'Sample Dental');
+  await getButton(page, t('postings.verifyFirst')).waitFor();
+  await captureScreen(page, 'posting-unverified');
 });
 
 test('calendar that fails to load', async ({ server, openApp, t }) => {

@@ -62,7 +62,7 @@ test('the posting form', async ({ server, openApp, t }) => {
 
   await pressRow(page, /Saturday|土曜日/);
   await pickDateTime(page, t('common.end'), '18:00');
-  await getInput(page, t('postings.wage')).fill('1200');
+  await getInput(page, t('common.wage')).fill('1200');
   await getText(page, t('postings.market.scopes.matching')).waitFor();
   await captureScreen(page, 'new-posting');
 
@@ -103,7 +103,7 @@ test('managing a posting', async ({ server, openApp, t }) => {
 
   await pressButton(page, t('common.close'));
   await pressButton(page, t('postings.cancel'));
-  await getInput(page, t('postings.cancelReason')).waitFor();
+  await getInput(page, t('shifts.reason')).waitFor();
   await captureScreen(page, 'cancel-posting-sheet');
 });
 

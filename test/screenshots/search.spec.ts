@@ -77,7 +77,7 @@ test('search with long names, no location and no network', async ({ server, open
   const worker = await server.createWorker({ lat: null, lng: null, selectedPrefecture: 46 });
   const page = await openApp(worker, { permissions: [] });
   await selectTab(page, t('common.tabs.Search'));
-  await getButton(page, t('search.openSettings')).waitFor();
+  await getButton(page, t('common.openSystemSettings')).waitFor();
   await getInput(page, t('search.minWage.label')).fill('1.800');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'search-no-location');

@@ -43,14 +43,7 @@ function NumberStep({ onSendCode }: StepProps) {
       intro={t('account.phone.intro', { phone: currentPhone })}
     >
       <form.AppField name="phone">
-        {(field) => (
-          <field.Text
-            label={t('account.phone.newPhone')}
-            placeholder="090-1234-5678"
-            inputMode="tel"
-            autoComplete="tel"
-          />
-        )}
+        {(field) => <field.Phone label={t('account.phone.newPhone')} />}
       </form.AppField>
       <form.AppForm>
         <form.SubmitButton label={t('auth.sendCode')} />

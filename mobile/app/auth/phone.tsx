@@ -31,11 +31,9 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
       {hasExpired && <Notice tone="warning" message={t('errors.unauthenticated')} />}
       <form.AppField name="phone">
         {(field) => (
-          <field.Text
+          <field.Phone
             label={t('auth.phone')}
-            placeholder="090-1234-5678"
-            inputMode="tel"
-            autoComplete="tel"
+
             onSubmitEditing={() => submitForm(form)}
           />
         )}

@@ -2,12 +2,13 @@ import type { Posting } from '@inlay/core/api/postings';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { ApplicantCard } from '@/components/postings/ApplicantCard';
-import { ScheduleText } from '@/components/postings/ScheduleText';
+import { ScheduleText } from '@/components/ScheduleText';
 import { TabScreen } from '@/components/TabScreen';
 import { Touchable } from '@/components/Touchable';
 import { useWaitingApplicants } from '@/hooks/useApplications';
@@ -33,6 +34,7 @@ function PostingHeading({ posting }: { posting: Posting }) {
 
 export function ApplicantsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useWaitingApplicants();
   return (
     <TabScreen dataUpdatedAt={query.dataUpdatedAt}>
@@ -44,7 +46,13 @@ export function ApplicantsScreen() {
             icon="users"
             title={t('postings.applicants.empty')}
             hint={t('postings.applicants.emptyHint')}
-          />
+          >
+            <Button
+              variant="secondary"
+              label={t('messages.noThreadsAction.clinic')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Postings' })}
+            />
+          </EmptyState>
         }
         renderItem={(applicant, previousApplicant) => (
           <Column>

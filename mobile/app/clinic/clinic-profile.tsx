@@ -17,7 +17,7 @@ import { TabScreen } from '@/components/TabScreen';
 import { useClinicDetail } from '@/hooks/useClinicDetail';
 import { useMeQuery, useOwnClinic, useResubmitClinic } from '@/hooks/useMe';
 import { useTabRefresh } from '@/hooks/useTabRefresh';
-import { formatPrefecture } from '@/utils/format';
+import { formatAddress } from '@/utils/format';
 
 const QUERY_ROOTS = ['me', 'reviews'] as const;
 
@@ -88,7 +88,7 @@ export function ClinicProfileScreen() {
 
         <Card title={t('profile.address')}>
           <AppText selectable variant="label">
-            {formatPrefecture(clinic.prefecture)} {clinic.addressText}
+            {formatAddress(clinic)}
           </AppText>
           <ClinicLocationMap clinic={clinic} />
           <Button

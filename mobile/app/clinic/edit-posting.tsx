@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
-import { PostingForm, type PostingTerms } from '@/components/postings/PostingForm';
+import { EditPostingForm, type PostingTerms } from '@/components/postings/EditPostingForm';
 import { QueryFallback } from '@/components/QueryFallback';
 import { StackScreen } from '@/components/StackScreen';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
@@ -20,7 +20,7 @@ export function EditPostingScreen({ route }: ScreenProps<'EditPosting'>) {
   return (
     <StackScreen title={t('postings.editPosting')}>
       {query.data ? (
-        <PostingForm posting={query.data} submitLabel={t('common.save')} onSubmit={saveTerms} />
+        <EditPostingForm posting={query.data} onSubmit={saveTerms} />
       ) : (
         <QueryFallback query={query} />
       )}

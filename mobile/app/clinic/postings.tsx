@@ -8,7 +8,7 @@ import { PagedList } from '@/components/PagedList';
 import { OwnPostingCard } from '@/components/postings/OwnPostingCard';
 import { Segments } from '@/components/Segments';
 import { TabScreen } from '@/components/TabScreen';
-import { useMeQuery } from '@/hooks/useMe';
+import { useMeQuery, useOwnClinic } from '@/hooks/useMe';
 import { useOwnPostings } from '@/hooks/usePostings';
 import { setPostingPeriod, usePostingPeriod } from '@/store/postingPeriod';
 
@@ -34,7 +34,7 @@ export function PostingsScreen() {
   const meQuery = useMeQuery();
   const period = usePostingPeriod();
   const query = useOwnPostings(period);
-  const verified = meQuery.data?.clinic?.verified ?? 'pending';
+  const { verified } = useOwnClinic();
   const disabledReasons = {
     approved: undefined,
     pending: t('postings.clinicPending'),

@@ -7,6 +7,7 @@ import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { OfferSection } from '@/components/offers/OfferSection';
 import { PagedList } from '@/components/PagedList';
+import { FavouriteButton } from '@/components/profile/FavouriteButton';
 import { Segments } from '@/components/Segments';
 import { ClinicShiftCard } from '@/components/shifts/ClinicShiftCard';
 import { MonthHeading } from '@/components/shifts/MonthHeading';
@@ -23,7 +24,17 @@ const EMPTY_ICONS = {
   finished: 'archive',
 } as const;
 
-/** An offer belongs to the worker, so only their latest completed shift shows it. */
+function WorkerActions({ shift }: { shift: Shift }) {
+  const canAddFavourite = !shift.isFavourite && shift.worker.displayName !== null;
+  return (
+    <>
+      {canAddFavourite && <FavouriteButton workerId={shift.workerId} isFavourite={false} />}
+      <OfferSection {...shift} />
+    </>
+  );
+}
+
+/** Favourites and offers belong to the worker, so only their latest completed shift shows them. */
 function isLatestCompletedShift(shift: Shift, finishedShifts: Shift[]): boolean {
   return (
     shift ===
@@ -60,7 +71,7 @@ export function WorkedShiftsScreen() {
             {view !== 'actionable' && <MonthHeading shift={shift} previousShift={previousShift} />}
             <ClinicShiftCard shift={shift}>
               {view === 'finished' && isLatestCompletedShift(shift, listedShifts) && (
-                <OfferSection shift={shift} />
+                <WorkerActions shift={shift} />
               )}
             </ClinicShiftCard>
           </Column>

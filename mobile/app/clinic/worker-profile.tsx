@@ -3,7 +3,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
-import { PairOffer } from '@/components/offers/OfferSection';
+import { OfferSection } from '@/components/offers/OfferSection';
 import { FavouriteButton } from '@/components/profile/FavouriteButton';
 import { HERO_AVATAR_SIZE, ProfileHero } from '@/components/profile/ProfileHero';
 import { RecordCard } from '@/components/profile/RecordCard';
@@ -48,7 +48,7 @@ export function WorkerProfileScreen({ navigation, route }: ScreenProps<'WorkerPr
                 value={t('profile.record.times', { count: worker.clinicShiftCount })}
               />
               <FavouriteButton workerId={workerId} isFavourite={worker.isFavourite} />
-              <PairOffer worker={worker} offer={worker.offer} canOffer={worker.canOffer} />
+              <OfferSection worker={worker} offer={worker.offer} canOffer={worker.canOffer} />
             </Card>
             <RecordCard record={worker.record} />
             <RecentReviewsCard

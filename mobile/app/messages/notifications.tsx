@@ -2,13 +2,13 @@ import type { NotificationFilter } from '@inlay/core/api/notifications';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { PagedList } from '@/components/PagedList';
+import { SectionHeading } from '@/components/SectionHeading';
 import { Segments } from '@/components/Segments';
 import { StackScreen } from '@/components/StackScreen';
 import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
@@ -80,9 +80,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
         renderItem={(notification, previousNotification) => (
           <Column>
             {!isSameJapanDate(notification.createdAt, previousNotification?.createdAt) && (
-              <AppText role="heading" variant="label" bold color="secondary">
-                {formatPastDay(notification.createdAt, today)}
-              </AppText>
+              <SectionHeading title={formatPastDay(notification.createdAt, today)} />
             )}
             <NotificationRow
               notification={notification}

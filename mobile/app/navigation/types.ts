@@ -45,6 +45,8 @@ export interface TabDefinition {
   component: ComponentType;
   icon: IconName;
   useBadgeCount?: () => number;
+  /** How a screen reader describes the count. */
+  badgeKind?: 'waiting' | 'unread';
 }
 
 export interface FeatureRoutes {

@@ -3,6 +3,9 @@ import { MAX_REVIEW_LENGTH } from '@inlay/core/rules/reviews';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Card, Divider } from '@/components/Card';
+import { Column } from '@/components/Layout';
 import { StarField } from '@/components/reviews/StarField';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
@@ -32,12 +35,18 @@ export function WriteReviewScreen({ route }: ScreenProps<'WriteReview'>) {
   return (
     <StackScreen title={t('reviews.write')}>
       <ScrollContent>
-        <AppText role="heading" variant="title">
-          {t(`reviews.question.${role}`, { name: formatName(targetName) })}
-        </AppText>
-        <form.AppField name="stars">
-          {() => <StarField label={t('profile.rating')} />}
-        </form.AppField>
+        <Card>
+          <Column align="center" gap="md">
+            <Avatar name={targetName} size={64} />
+            <AppText role="heading" bold align="center">
+              {t(`reviews.question.${role}`, { name: formatName(targetName) })}
+            </AppText>
+          </Column>
+          <Divider />
+          <form.AppField name="stars">
+            {() => <StarField label={t('profile.rating')} />}
+          </form.AppField>
+        </Card>
         <form.AppField name="text">
           {(field) => (
             <field.Text

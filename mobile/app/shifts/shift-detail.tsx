@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { PayoutTag } from '@/components/payouts/PayoutTag';
 import { TermsCard } from '@/components/postings/TermsCard';
 import { ClinicOverview } from '@/components/profile/ClinicOverview';
 import { ShiftReviewSection } from '@/components/reviews/ShiftReviewSection';
@@ -20,7 +21,7 @@ import {
 import { OutcomeCard } from '@/components/shifts/OutcomeCard';
 import { EditShiftButton, MessageButton, NoShowButton } from '@/components/shifts/ShiftButtons';
 import { getCounterpartName } from '@/components/shifts/ShiftHeading';
-import { PayoutTag, ShiftTags } from '@/components/shifts/ShiftTags';
+import { ShiftTags } from '@/components/shifts/ShiftTags';
 import { ShiftWorkerCard } from '@/components/shifts/ShiftWorkerCard';
 import { StackScreen } from '@/components/StackScreen';
 import { useMe } from '@/hooks/useMe';

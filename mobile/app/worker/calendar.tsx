@@ -1,11 +1,8 @@
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AreaButton } from '@/components/area/AreaButton';
+import { ViewControls } from '@/components/area/ViewControls';
 import { DayView } from '@/components/calendar/DayView';
 import { MonthView } from '@/components/calendar/MonthView';
-import { Row } from '@/components/Layout';
-import { Segments } from '@/components/Segments';
 import { TabScreen } from '@/components/TabScreen';
 import { useMonthUpdatedAt } from '@/hooks/useCalendar';
 import { useCalendarPrefetch } from '@/hooks/useCalendarPrefetch';
@@ -23,16 +20,11 @@ const CalendarControls = memo(function CalendarControls({
 }) {
   const { t } = useTranslation();
   return (
-    <Row>
-      <View style={styles.viewSwitch}>
-        <Segments
-          options={VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
-          value={view}
-          onChange={onChangeView}
-        />
-      </View>
-      <AreaButton />
-    </Row>
+    <ViewControls
+      options={VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
+      value={view}
+      onChange={onChangeView}
+    />
   );
 });
 
@@ -58,7 +50,3 @@ export function CalendarScreen() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  viewSwitch: { flexGrow: 1, minWidth: 124 },
-});

@@ -2,14 +2,11 @@ import type { PostingSort } from '@inlay/core/api/search';
 import { getSearchArea } from '@inlay/core/rules/matching';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AreaButton } from '@/components/area/AreaButton';
-import { Row } from '@/components/Layout';
+import { ViewControls } from '@/components/area/ViewControls';
 import { HomePrefectureNotice } from '@/components/search/HomePrefectureNotice';
 import { SearchFilterBar } from '@/components/search/SearchFilterBar';
 import { SearchList } from '@/components/search/SearchList';
 import { SearchMap } from '@/components/search/SearchMap';
-import { Segments } from '@/components/Segments';
 import { TabScreen } from '@/components/TabScreen';
 import { useWorkerProfile } from '@/hooks/useMe';
 import { useSearchFilters } from '@/hooks/useSearchFilters';
@@ -37,16 +34,13 @@ export function SearchScreen() {
 
   const controls = (
     <>
-      <Row>
-        <View style={styles.viewSwitch}>
-          <Segments
-            options={VIEWS.map((value) => ({ value, label: t(`search.views.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
-        </View>
-        {usesProfileArea && <AreaButton />}
-      </Row>
+      <ViewControls
+        showsArea={usesProfileArea}
+        options={VIEWS.map((value) => ({ value, label: t(`search.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+
       <SearchFilterBar filterState={filterState} />
       {usesProfileArea && <HomePrefectureNotice location={location} />}
     </>
@@ -67,7 +61,3 @@ export function SearchScreen() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  viewSwitch: { flexGrow: 1, minWidth: 124 },
-});

@@ -1,20 +1,18 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Layout';
+import { SectionHeading } from '@/components/SectionHeading';
 import { spacing } from '@/constants/theme';
 
 export function SettingsSection({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <Column>
-      <AppText role="heading" variant="label" bold color="secondary" style={styles.title}>
-        {title}
-      </AppText>
+    <Column style={styles.section}>
+      <SectionHeading title={title} />
       {children}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  section: { paddingTop: spacing.xs },
 });

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ServiceLinksFailureNotice } from '@/components/account/ServiceLinksFailureNotice';
 import { AppText } from '@/components/AppText';
 import { ServiceLink } from '@/components/auth/ServiceLink';
-import { Column } from '@/components/Layout';
-import { spacing } from '@/constants/theme';
+import { Column, Row } from '@/components/Layout';
 import { useServiceLinks } from '@/hooks/useAccount';
 
 export function TermsConsent() {
@@ -17,14 +15,10 @@ export function TermsConsent() {
       <AppText variant="caption" color="secondary">
         {t('auth.consent')}
       </AppText>
-      <View style={styles.links}>
+      <Row wrap gap="lg" rowGap="none">
         <ServiceLink name="terms" />
         <ServiceLink name="privacy" />
-      </View>
+      </Row>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-});

@@ -40,7 +40,7 @@ export const DayCell = memo(function DayCell({
   const { date } = day;
   const isPast = date < today;
   const isMarked = day.available && !isPast;
-  const holidayName = getHolidayName(date, getLanguage());
+  const isHoliday = getHolidayName(date, getLanguage()) !== null;
   const hoursName = getHoursName(day);
   const mainEntry = entries.find((entry) => entry.kind !== 'applied') ?? entries[0];
   const pickColor = (color: ColorName) => (isSelected ? 'onBrand' : color);
@@ -67,14 +67,14 @@ export const DayCell = memo(function DayCell({
             {Number(date.slice(8))}
           </AppText>
         </View>
-        {holidayName !== null && (
+        {isHoliday && (
           <AppText
             variant="micro"
             color={pickColor('error')}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {holidayName}
+            {t('calendar.holiday')}
           </AppText>
         )}
         {isMarked && (

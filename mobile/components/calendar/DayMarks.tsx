@@ -36,7 +36,7 @@ export const CalendarLegend = memo(function CalendarLegend() {
     { label: t('calendar.legend.hasMatches'), style: styles.dot },
   ];
   return (
-    <Row wrap aria-hidden justify="center" style={styles.legend}>
+    <Row wrap gap="md" rowGap="none" aria-hidden justify="center" style={styles.legend}>
       {items.map(({ label, style }) => (
         <Row key={label} gap="xs">
           <View style={style} />
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brandMuted,
   },
   chip: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: 2, borderRadius: 6 },
-  legend: { rowGap: 0, columnGap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  legend: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   swatch: { width: 12, height: 10, borderRadius: 3 },
   free: { backgroundColor: colors.onBrandMuted },
 });

@@ -1,4 +1,4 @@
-import { POSTING_SORTS, type PostingSort } from '@inlay/core/api/search';
+import type { PostingSort } from '@inlay/core/api/search';
 import { getMonthOfDate } from '@inlay/core/rules/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,10 @@ import { DayTimeline } from '@/components/calendar/DayTimeline';
 import { EmptyDay } from '@/components/calendar/EmptyDay';
 import { ScheduleRows } from '@/components/calendar/ScheduleRows';
 import { WeekStrip } from '@/components/calendar/WeekStrip';
-import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { PostingCard } from '@/components/postings/PostingCard';
+import { SortButton } from '@/components/postings/SortButton';
 import { QueryFallback } from '@/components/QueryFallback';
 import { RefreshableContent } from '@/components/ScrollContent';
 import {
@@ -62,21 +62,11 @@ export function DayView({ controls, date, onSelectDate }: DayViewProps) {
         <>
           {overview}
           {total > 0 && (
-            <AppText role="heading" bold>
-              {t('calendar.matchCount', { count: total })}
-            </AppText>
-          )}
-          {total > 1 && (
-            <Row wrap role="radiogroup" aria-label={t('calendar.sortBy')}>
-              {POSTING_SORTS.map((option) => (
-                <Chip
-                  key={option}
-                  role="radio"
-                  label={t(`calendar.sorts.${option}`)}
-                  isSelected={option === sort}
-                  onPress={() => setSort(option)}
-                />
-              ))}
+            <Row>
+              <AppText role="heading" bold>
+                {t('calendar.matchCount', { count: total })}
+              </AppText>
+              {total > 1 && <SortButton value={sort} onChange={setSort} />}
             </Row>
           )}
         </>

@@ -5,11 +5,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import { ScheduleText } from '@/components/ScheduleText';
 import { StatTile } from '@/components/StatTile';
 import { useSchedule } from '@/hooks/useCalendar';
 import { useShifts } from '@/hooks/useShifts';
 import { useNow } from '@/store/clock';
-import { formatDate, formatDuration, formatName, formatSchedule, formatYen } from '@/utils/format';
+import { formatDate, formatDuration, formatName, formatYen } from '@/utils/format';
 
 function NextShift() {
   const { t } = useTranslation();
@@ -24,9 +25,11 @@ function NextShift() {
       icon="briefcase"
       tone="success"
       title={t('calendar.nextShift')}
-      subtitle={`${formatSchedule(shift)}\n${formatName(shift.clinic.name)}`}
+      subtitle={formatName(shift.clinic.name)}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
-    />
+    >
+      <ScheduleText variant="caption" color="brand" schedule={shift} />
+    </ListRow>
   );
 }
 
@@ -47,11 +50,7 @@ export const MonthSummary = memo(function MonthSummary({ month }: { month: strin
           label={t('calendar.bookedHours', { month: monthName })}
           value={formatDuration(totalMinutes)}
         />
-        <StatTile
-          icon="trending-up"
-          label={t('calendar.expectedPay')}
-          value={formatYen(totalPay)}
-        />
+        <StatTile icon="trending-up" label={t('common.expectedPay')} value={formatYen(totalPay)} />
       </Row>
       <NextShift />
     </>

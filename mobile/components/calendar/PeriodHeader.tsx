@@ -8,18 +8,27 @@ import { Row } from '@/components/Layout';
 interface PeriodHeaderProps {
   unit: 'month' | 'week';
   title: string;
+  /** Disables an arrow by returning false. */
+  canStep?(step: -1 | 1): boolean;
   onStep(step: -1 | 1): void;
   /** Shows the Today button when given. */
   onPressToday?: () => void;
 }
 
-export function PeriodHeader({ unit, title, onStep, onPressToday }: PeriodHeaderProps) {
+export function PeriodHeader({
+  unit,
+  title,
+  canStep = () => true,
+  onStep,
+  onPressToday,
+}: PeriodHeaderProps) {
   const { t } = useTranslation();
   return (
     <Row gap="none">
       <IconButton
         icon="chevron-left"
         label={t(`calendar.previous.${unit}`)}
+        isDisabled={!canStep(-1)}
         onPress={() => onStep(-1)}
       />
       <AppText
@@ -38,6 +47,7 @@ export function PeriodHeader({ unit, title, onStep, onPressToday }: PeriodHeader
       <IconButton
         icon="chevron-right"
         label={t(`calendar.next.${unit}`)}
+        isDisabled={!canStep(1)}
         onPress={() => onStep(1)}
       />
     </Row>

@@ -15,6 +15,10 @@ export function FormText(props: UnboundProps<TextFieldProps>) {
   return <TextField {...props} {...useFieldBinding<string>()} />;
 }
 
+export function FormPhone(props: UnboundProps<TextFieldProps>) {
+  return <FormText placeholder="090-1234-5678" inputMode="tel" autoComplete="tel" {...props} />;
+}
+
 export function FormPassword(props: UnboundProps<ComponentProps<typeof PasswordField>>) {
   return <PasswordField {...props} {...useFieldBinding<string>()} />;
 }

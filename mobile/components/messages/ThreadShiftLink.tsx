@@ -2,10 +2,10 @@ import type { Thread } from '@inlay/core/api/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Layout';
+import { Column } from '@/components/Layout';
+import { ScheduleText } from '@/components/ScheduleText';
 import { Touchable } from '@/components/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { formatSchedule } from '@/utils/format';
@@ -21,11 +21,9 @@ export function ThreadShiftLink({ thread }: { thread: Thread }) {
       style={styles.link}
     >
       <IconTile icon="calendar" size={32} />
-      <Row fill wrap>
-        <AppText variant="label" bold>
-          {schedule}
-        </AppText>
-      </Row>
+      <Column fill>
+        <ScheduleText variant="label" schedule={thread} />
+      </Column>
       <Icon name="chevron-right" color="hint" />
     </Touchable>
   );

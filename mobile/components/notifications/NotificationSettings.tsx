@@ -67,7 +67,7 @@ export function NotificationSettings() {
           icon="bell-off"
           message={t('notifications.settings.permissionDenied')}
           action={{
-            label: t('notifications.settings.openSystemSettings'),
+            label: t('common.openSystemSettings'),
             onPress: () => void openSystemSettings(),
           }}
         />

@@ -2,22 +2,24 @@ import type { Shift } from '@inlay/core/api/shifts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { Divider } from '@/components/Card';
 import { IconText } from '@/components/IconText';
 import { Column } from '@/components/Layout';
 import { OfferActions } from '@/components/offers/OfferActions';
 import { OfferTags } from '@/components/offers/OfferTags';
 
-type PairOfferProps = Pick<Shift, 'worker' | 'offer' | 'canOffer'>;
+type OfferSectionProps = Pick<Shift, 'worker' | 'offer' | 'canOffer'>;
 
 /** A clinic's latest offer to a worker, and the button for a new one. Empty if there is neither. */
-export function PairOffer({ worker, offer, canOffer }: PairOfferProps) {
+export function OfferSection({ worker, offer, canOffer }: OfferSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!offer && !canOffer) return null;
   return (
-    <Column>
+    <Column gap="md">
       {offer && (
         <>
+          <Divider />
           <IconText icon="send" text={t('offers.cardTitle')} />
           <OfferTags offer={offer} />
           <OfferActions offer={offer} />
@@ -40,8 +42,4 @@ export function PairOffer({ worker, offer, canOffer }: PairOfferProps) {
       )}
     </Column>
   );
-}
-
-export function OfferSection({ shift }: { shift: Shift }) {
-  return <PairOffer worker={shift.worker} offer={shift.offer} canOffer={shift.canOffer} />;
 }

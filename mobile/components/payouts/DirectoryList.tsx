@@ -1,6 +1,4 @@
 import { MAX_BANK_SEARCH_LENGTH, type DirectoryEntry } from '@inlay/core/api/bank-accounts';
-import debounce from 'lodash.debounce';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -12,6 +10,7 @@ import { Column } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { StatusTag } from '@/components/StatusTag';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useDebouncedText } from '@/hooks/useDebouncedText';
 import { useBankDirectory } from '@/hooks/usePayouts';
 
 const SEARCH_DELAY_MS = 250;
@@ -24,18 +23,10 @@ interface DirectoryListProps {
 
 export function DirectoryList({ bank, onSelect }: DirectoryListProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [search, setSearch] = useState('');
-  const [scheduleSearch] = useState(() => debounce(setSearch, SEARCH_DELAY_MS));
+  const { text, debouncedText, changeText } = useDebouncedText(SEARCH_DELAY_MS);
+  const search = Array.from(debouncedText.trim()).slice(0, MAX_BANK_SEARCH_LENGTH).join('');
   const query = useBankDirectory(bank?.code, search);
   const entryKind = bank ? 'branch' : 'bank';
-
-  useEffect(() => () => scheduleSearch.cancel(), [scheduleSearch]);
-
-  function changeText(nextText: string) {
-    setText(nextText);
-    scheduleSearch(Array.from(nextText.trim()).slice(0, MAX_BANK_SEARCH_LENGTH).join(''));
-  }
 
   function selectEntry(entry: DirectoryEntry) {
     Keyboard.dismiss();

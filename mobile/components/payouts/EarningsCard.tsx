@@ -2,8 +2,8 @@ import type { MonthlyEarnings } from '@inlay/core/api/earnings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/Layout';
+import { NavyCard, NavyCardAmount, NavyCardDetail } from '@/components/NavyCard';
 import { EarningsChart, getEarnedAmount, seriesStyles } from '@/components/payouts/EarningsChart';
-import { NavyCard, NavyCardAmount, NavyCardDetail } from '@/components/payouts/NavyCard';
 import { spacing } from '@/constants/theme';
 import { formatDate, formatYen } from '@/utils/format';
 

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
+import { PayoutTag } from '@/components/payouts/PayoutTag';
 import { StatusTag } from '@/components/StatusTag';
 import { radii, spacing } from '@/constants/theme';
 import { formatDate, formatDuration, formatName, formatWage, formatYen } from '@/utils/format';
@@ -13,7 +14,7 @@ import { formatDate, formatDuration, formatName, formatWage, formatYen } from '@
 export function StatementRow({ line, viewerRole }: { line: StatementLine; viewerRole: UserRole }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPaid = line.payoutStatus === 'paid';
+
   return (
     <Card
       style={styles.card}
@@ -24,10 +25,7 @@ export function StatementRow({ line, viewerRole }: { line: StatementLine; viewer
           {formatDate(line.date)}
         </AppText>
         {viewerRole === 'worker' ? (
-          <StatusTag
-            tone={isPaid ? 'success' : 'warning'}
-            label={t(isPaid ? 'payouts.statuses.paid' : 'payouts.statuses.pending')}
-          />
+          <PayoutTag payoutStatus={line.payoutStatus} />
         ) : (
           <StatusTag label={t(`common.qualifications.${line.role}`)} />
         )}

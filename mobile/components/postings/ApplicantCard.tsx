@@ -2,17 +2,13 @@ import type { Applicant } from '@inlay/core/api/applications';
 import { getApplicationStatusAt, listApplicationActions } from '@inlay/core/rules/applications';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
-import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
-import { Icon } from '@/components/Icon';
 import { IconText } from '@/components/IconText';
 import { Column, Row } from '@/components/Layout';
-import { Rating } from '@/components/Rating';
+import { WorkerLink } from '@/components/profile/WorkerLink';
 import { StatusTag } from '@/components/StatusTag';
-import { Touchable } from '@/components/Touchable';
 import { useAcceptApplication, useDeclineApplication } from '@/hooks/useApplications';
 import { useNow } from '@/store/clock';
 import { requestConfirmation } from '@/store/confirmation';
@@ -73,18 +69,7 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }) {
 
   return (
     <Card>
-      <Touchable onPress={() => navigation.navigate('WorkerProfile', { workerId: worker.userId })}>
-        <Row gap="md">
-          <Avatar name={worker.displayName} photoId={worker.photoId} size={48} />
-          <Column fill gap="none">
-            <AppText bold numberOfLines={2}>
-              {formatName(worker.displayName)}
-            </AppText>
-            <Rating {...worker} />
-          </Column>
-          <Icon name="chevron-right" color="hint" />
-        </Row>
-      </Touchable>
+      <WorkerLink worker={worker} />
       <Column gap="xs">
         <DetailRow
           label={t('postings.applicants.completedShifts')}
@@ -94,10 +79,7 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }) {
           label={t('postings.applicants.sharedShifts')}
           value={t('postings.applicants.shiftCount', { count: applicant.sharedShiftCount })}
         />
-        <DetailRow
-          label={t('postings.applicants.desiredWage')}
-          value={formatYen(worker.desiredWage)}
-        />
+        <DetailRow label={t('profile.desiredWageShort')} value={formatYen(worker.desiredWage)} />
         <DetailRow label={t('postings.applicants.postedWage')} value={formatYen(posting.wage)} />
       </Column>
       {listApplicationActions(applicant, 'clinic', now).length > 0 ? (
@@ -112,7 +94,7 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }) {
             <Button
               isCompact
               variant="secondary"
-              label={t('postings.viewBooking')}
+              label={t('shifts.viewShift')}
               onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
             />
           )}

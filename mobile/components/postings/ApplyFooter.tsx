@@ -56,7 +56,7 @@ export function ApplyFooter({ posting }: { posting: PostingDetail }) {
       <>
         <Notice tone="success" message={t('errors.already_booked')} />
         <Button
-          label={t('postings.viewBooking')}
+          label={t('shifts.viewShift')}
           onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
         />
       </>

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { ScheduleText } from '@/components/postings/ScheduleText';
+import { ScheduleText } from '@/components/ScheduleText';
 import { Sheet } from '@/components/Sheet';
 import type { ApplyResult } from '@/services/applications.service';
 import { formatDate } from '@/utils/format';

@@ -6,10 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Card, Divider } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
 import { CheckboxRow } from '@/components/postings/CheckboxRow';
 import { BookingStateTags } from '@/components/postings/PostingTags';
-import { ScheduleText } from '@/components/postings/ScheduleText';
+import { RetryNotice } from '@/components/QueryFallback';
+import { ScheduleText } from '@/components/ScheduleText';
 import { ShowMoreButton } from '@/components/ShowMoreButton';
 import { StatusTag } from '@/components/StatusTag';
 import type { OtherDateSelection } from '@/hooks/useOtherDateSelection';
@@ -62,11 +62,7 @@ export function OtherDatesCard({ selection }: { selection: OtherDateSelection })
   const { query, postings, selectablePostings, selectedPostings, togglePostings } = selection;
   if (query.isLoadingError) {
     return (
-      <Notice
-        tone="neutral"
-        message={t('postings.otherDates.loadFailed')}
-        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-      />
+      <RetryNotice query={query} tone="neutral" message={t('postings.otherDates.loadFailed')} />
     );
   }
   if (postings.length === 0) return null;

@@ -71,7 +71,7 @@ export function OwnPostingActions({ posting }: { posting: OwnPosting }) {
       {isCancelSheetOpen && (
         <ReasonSheet
           title={t('postings.cancel')}
-          fieldLabel={t('postings.cancelReason')}
+          fieldLabel={t('shifts.reason')}
           submitLabel={t('postings.cancelConfirm')}
           isDestructive
           onSubmit={(reason) => cancelPosting.mutateAsync(reason)}

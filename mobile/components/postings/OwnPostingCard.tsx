@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { OwnPostingTags } from '@/components/postings/OwnPostingTags';
 import { PostAgainButton } from '@/components/postings/PostAgainButton';
-import { ScheduleText } from '@/components/postings/ScheduleText';
+import { ScheduleText } from '@/components/ScheduleText';
 import { Touchable } from '@/components/Touchable';
 import { formatWage } from '@/utils/format';
 

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { PostingTags } from '@/components/postings/PostingTags';
-import { ScheduleText } from '@/components/postings/ScheduleText';
 import { ClinicFacts } from '@/components/profile/ClinicFacts';
 import { spacing } from '@/constants/theme';
-import { formatName, formatTimeRange, formatWage, formatYen } from '@/utils/format';
+import { getDateColor } from '@/utils/calendarGrid';
+import { formatDate, formatName, formatTimeRange, formatWage, formatYen } from '@/utils/format';
 
 interface PostingCardProps {
   posting: PostingDetail;
@@ -31,22 +31,30 @@ export const PostingCard = memo(function PostingCard({ posting, showsDate }: Pos
       style={styles.card}
       onPress={() => navigation.navigate('PostingDetail', { postingId: posting.id })}
     >
-      <Row wrap justify="space-between" style={styles.line}>
-        {showsDate ? (
-          <ScheduleText color="brand" schedule={posting} />
-        ) : (
+      <Column gap="none">
+        {showsDate && (
+          <AppText variant="label" bold color={getDateColor(posting.date)}>
+            {formatDate(posting.date)}
+          </AppText>
+        )}
+        <Row wrap rowGap="none" justify="space-between">
           <AppText bold color="brand">
             {formatTimeRange(posting)}
           </AppText>
-        )}
-        <AppText variant="title" color="brand">
-          {t('postings.total', { amount: expectedPay })}
-        </AppText>
-      </Row>
+          <Row gap="xs" align="baseline">
+            <AppText variant="small" color="secondary">
+              {t('postings.total')}
+            </AppText>
+            <AppText variant="title" color="brand">
+              {expectedPay}
+            </AppText>
+          </Row>
+        </Row>
+      </Column>
       <AppText bold numberOfLines={2}>
         {formatName(clinic.name)}
       </AppText>
-      <Row wrap style={styles.line}>
+      <Row wrap rowGap="xs">
         <AppText variant="caption" bold>
           {formatWage(posting.wage)}
         </AppText>
@@ -59,5 +67,4 @@ export const PostingCard = memo(function PostingCard({ posting, showsDate }: Pos
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.lg },
-  line: { columnGap: spacing.md, rowGap: 2 },
 });

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card, Divider } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { Column } from '@/components/Layout';
-import { formatDate, formatDuration, formatTimeRange, formatYen } from '@/utils/format';
+import { formatBreak, formatDate, formatTimeRange, formatYen } from '@/utils/format';
 
 type Terms = Pick<Posting, 'role' | 'date' | 'start' | 'end' | 'breakMinutes' | 'wage' | 'duties'>;
 
@@ -24,14 +24,11 @@ export function TermsCard({ terms, children }: PropsWithChildren<{ terms: Terms 
       {children}
       <Divider />
       <DetailRow label={t('postings.role')} value={t(`common.qualifications.${terms.role}`)} />
-      <DetailRow
-        label={t('postings.break')}
-        value={terms.breakMinutes === 0 ? t('common.none') : formatDuration(terms.breakMinutes)}
-      />
-      <DetailRow label={t('postings.wage')} value={formatYen(terms.wage)} />
+      <DetailRow label={t('common.break')} value={formatBreak(terms.breakMinutes)} />
+      <DetailRow label={t('common.wage')} value={formatYen(terms.wage)} />
       <DetailRow
         isEmphasized
-        label={t('postings.expectedPay')}
+        label={t('common.expectedPay')}
         value={formatYen(calculatePay(terms.wage, terms))}
       />
       {terms.duties !== '' && (

@@ -12,7 +12,7 @@ import { RecentReviewsCard } from '@/components/reviews/RecentReviewsCard';
 import { ServerImage } from '@/components/ServerImage';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useClinicDetail } from '@/hooks/useClinicDetail';
-import { formatName, formatPrefecture } from '@/utils/format';
+import { formatAddress, formatName } from '@/utils/format';
 
 const PHOTO_WIDTH = 228;
 
@@ -57,7 +57,7 @@ export function ClinicOverview({ clinic }: { clinic: ClinicSummary }) {
           <ClinicFacts clinic={clinic} />
         </Row>
         <AppText selectable variant="label">
-          {formatPrefecture(clinic.prefecture)} {clinic.addressText}
+          {formatAddress(clinic)}
         </AppText>
         <ClinicLocationMap clinic={clinic} />
       </Card>

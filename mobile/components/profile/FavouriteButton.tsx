@@ -14,9 +14,9 @@ export function FavouriteButton({ workerId, isFavourite }: FavouriteButtonProps)
     <Button
       isCompact
       needsConnection
-      variant="secondary"
-      icon={isFavourite ? 'x' : 'heart'}
-      label={isFavourite ? t('profile.favourites.remove') : t('profile.favourites.add')}
+      variant={isFavourite ? 'text' : 'secondary'}
+      icon={isFavourite ? undefined : 'heart'}
+      label={t(isFavourite ? 'profile.favourites.remove' : 'profile.favourites.add')}
       isLoading={setFavourite.isPending}
       onPress={() => setFavourite.mutate(!isFavourite)}
     />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { Star } from '@/components/Rating';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, spacing, typography } from '@/constants/theme';
 import { formatYen } from '@/utils/format';
 
 export const HERO_AVATAR_SIZE = 68;
@@ -31,15 +31,21 @@ function HeroRating({ ratingAvg, ratingCount }: RatingProps) {
   const { t } = useTranslation();
   return (
     <HeroFigure label={t('profile.rating')}>
-      <Row gap="xs">
-        <Star size={20} isFilled={ratingCount > 0} />
-        <AppText variant="figure" color="onBrand">
-          {ratingCount > 0 ? ratingAvg.toFixed(1) : '–'}
+      {ratingCount === 0 ? (
+        <AppText variant="caption" color="onBrand" style={styles.noRating}>
+          {t('common.noRatings')}
         </AppText>
-        <AppText variant="caption" color="onBrandMuted">
-          ({ratingCount})
-        </AppText>
-      </Row>
+      ) : (
+        <Row gap="xs">
+          <Star size={20} />
+          <AppText variant="figure" color="onBrand">
+            {ratingAvg.toFixed(1)}
+          </AppText>
+          <AppText variant="caption" color="onBrandMuted">
+            ({ratingCount})
+          </AppText>
+        </Row>
+      )}
     </HeroFigure>
   );
 }
@@ -95,4 +101,5 @@ const styles = StyleSheet.create({
     borderColor: colors.brandMuted,
   },
   figure: { flexGrow: 1 },
+  noRating: { lineHeight: typography.figure.lineHeight },
 });

@@ -1,5 +1,4 @@
 import { saveProfileEndpoint } from '@inlay/core/api/profiles';
-import { QUALIFICATIONS } from '@inlay/core/rules/enums';
 import { getVerificationStage } from '@inlay/core/rules/verification';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { confirmReverification } from '@/components/profile/confirmReverificatio
 import { useFormDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMe, useSaveProfile } from '@/hooks/useMe';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { listQualificationOptions } from '@/utils/format';
 
 const DEFAULT_RADIUS_KM = 10;
 
@@ -52,20 +52,14 @@ export function WorkerProfileForm({ submitLabel, onSaved }: WorkerProfileFormPro
       </form.AppField>
       <form.AppField name="qualification">
         {(field) => (
-          <field.Choice
-            label={t('profile.qualification')}
-            options={QUALIFICATIONS.map((value) => ({
-              value,
-              label: t(`common.qualifications.${value}`),
-            }))}
-          />
+          <field.Choice label={t('profile.qualification')} options={listQualificationOptions()} />
         )}
       </form.AppField>
       <form.AppField name="desiredWage">
         {(field) => (
           <field.Text
             label={t('profile.desiredWage')}
-            unit={t('profile.yen')}
+            unit={t('common.units.yen')}
             inputMode="numeric"
           />
         )}
@@ -82,7 +76,7 @@ export function WorkerProfileForm({ submitLabel, onSaved }: WorkerProfileFormPro
         }}
       />
       <form.AppField name="radiusKm">
-        {(field) => <field.Text label={t('profile.radius')} unit="km" inputMode="numeric" />}
+        {(field) => <field.Text label={t('calendar.area.radius')} unit="km" inputMode="numeric" />}
       </form.AppField>
       <form.AppForm>
         <form.SubmitButton label={submitLabel} />

@@ -9,6 +9,7 @@ import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { QueryFallback } from '@/components/QueryFallback';
 import { ReviewItem } from '@/components/reviews/ReviewItem';
+import { getCounterpartName } from '@/components/shifts/ShiftHeading';
 import { StatusTag } from '@/components/StatusTag';
 import { useMe } from '@/hooks/useMe';
 import { useShiftReviews } from '@/hooks/useReviews';
@@ -22,7 +23,7 @@ function ReviewPrompt({ shift }: { shift: Shift }) {
   if (!canReviewShift(shift, now))
     return <Notice tone="neutral" icon="clock" message={t('errors.review_window_closed')} />;
 
-  const targetName = role === 'worker' ? shift.clinic.name : shift.worker.displayName;
+  const targetName = getCounterpartName(shift, role);
   return (
     <>
       <Row>

@@ -16,7 +16,7 @@ export function StarField({ label }: { label: string }) {
   const hint = value === null ? t('reviews.starsHint') : t(`reviews.starMeanings.stars${value}`);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Row role="radiogroup" aria-label={label} gap="none">
+      <Row role="radiogroup" aria-label={label} gap="none" justify="space-between">
         {STAR_VALUES.map((stars) => (
           <Touchable
             key={stars}
@@ -29,7 +29,7 @@ export function StarField({ label }: { label: string }) {
             }}
             style={styles.star}
           >
-            <Star size={42} isFilled={value !== null && stars <= value} />
+            <Star size={40} isFilled={value !== null && stars <= value} />
           </Touchable>
         ))}
       </Row>

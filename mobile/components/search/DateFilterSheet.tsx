@@ -1,50 +1,16 @@
-import { MAX_LEAD_DAYS } from '@inlay/core/rules/postings';
-import { addDaysToDate, addMonthsToMonth, getMonthOfDate } from '@inlay/core/rules/time';
-import { useState } from 'react';
+import { addDaysToDate } from '@inlay/core/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { DATE_OPTION_HEIGHT, DateOption } from '@/components/calendar/DateOption';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { PeriodHeader } from '@/components/calendar/PeriodHeader';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
-import { Touchable } from '@/components/Touchable';
-import { colors, radii, sizes } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
+import { useSelectableMonth } from '@/hooks/useSelectableMonth';
 import { useToday } from '@/store/clock';
-import { getDateColor } from '@/utils/calendarGrid';
 import { formatDate } from '@/utils/format';
-
-interface DateOptionProps {
-  date: string;
-  isSelected: boolean;
-  onPress(): void;
-}
-
-function DateOption({ date, isSelected, onPress }: DateOptionProps) {
-  const today = useToday();
-  const isDisabled = date < today || date > addDaysToDate(today, MAX_LEAD_DAYS);
-  const unselectedColor = isDisabled ? 'brandMuted' : getDateColor(date);
-  return (
-    <Touchable
-      role="radio"
-      aria-label={formatDate(date, 'spoken')}
-      aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption]}
-    >
-      <AppText
-        variant="label"
-        bold={!isDisabled}
-        color={isSelected ? 'onBrand' : unselectedColor}
-        maxFontSizeMultiplier={1.3}
-      >
-        {Number(date.slice(-2))}
-      </AppText>
-    </Touchable>
-  );
-}
 
 interface DateFilterSheetProps {
   value: string | undefined;
@@ -55,7 +21,7 @@ interface DateFilterSheetProps {
 export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const [month, setMonth] = useState(getMonthOfDate(value ?? today));
+  const { month, canStep, stepMonth } = useSelectableMonth(value);
   const shortcuts = [
     { label: t('search.anyDate'), date: undefined },
     { label: t('common.today'), date: today },
@@ -84,12 +50,19 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
         <PeriodHeader
           unit="month"
           title={formatDate(month, 'month')}
-          onStep={(step) => setMonth(addMonthsToMonth(month, step))}
+          canStep={canStep}
+          onStep={stepMonth}
         />
         <MonthGrid
           month={month}
           renderDay={(date) => (
-            <DateOption date={date} isSelected={date === value} onPress={() => selectDate(date)} />
+            <DateOption
+              role="radio"
+              date={date}
+              today={today}
+              isSelected={date === value}
+              onPress={() => selectDate(date)}
+            />
           )}
         />
       </Column>
@@ -99,12 +72,5 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
 
 const styles = StyleSheet.create({
   // The header, the weekday names and six weeks, so that the arrows stay still between months.
-  calendar: { minHeight: 8 * sizes.touchTarget },
-  option: {
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.input,
-  },
-  selectedOption: { backgroundColor: colors.brand },
+  calendar: { minHeight: 2 * sizes.touchTarget + 6 * DATE_OPTION_HEIGHT },
 });

@@ -21,7 +21,7 @@ export function HomePrefectureNotice({ location }: { location: SearchLocation })
       })}
       action={
         fallbackReason === 'denied'
-          ? { label: t('search.openSettings'), onPress: openSystemSettings }
+          ? { label: t('common.openSystemSettings'), onPress: openSystemSettings }
           : { label: t('common.location.useCurrent'), onPress: requestLocation }
       }
     />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
+import { RetryNotice } from '@/components/QueryFallback';
 import { cardShadow, colors, radii, sizes, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/store/connection';
 import { formatNumber } from '@/utils/format';
@@ -26,10 +26,9 @@ export function MapStatus({ query }: { query: UseQueryResult<ClinicPins> }) {
   if (isOnline && query.isError && !query.isFetching) {
     return (
       <Column fill>
-        <Notice
-          tone="warning"
+        <RetryNotice
+          query={query}
           message={t(query.data ? 'common.refreshFailed' : 'common.loadFailed')}
-          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
         />
       </Column>
     );

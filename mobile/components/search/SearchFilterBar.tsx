@@ -1,4 +1,3 @@
-import { QUALIFICATIONS } from '@inlay/core/rules/enums';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { ChoiceField } from '@/components/form/ChoiceField';
@@ -9,7 +8,7 @@ import { FilterButton } from '@/components/search/FilterButton';
 import { MinWageInput } from '@/components/search/MinWageInput';
 import { Sheet } from '@/components/Sheet';
 import type { SearchFilterState } from '@/hooks/useSearchFilters';
-import { formatDate, formatPrefecture } from '@/utils/format';
+import { formatDate, formatPrefecture, listQualificationOptions } from '@/utils/format';
 import { getFieldErrorMessage } from '@/utils/requestError';
 
 function PrefectureFilter({ filters: { prefecture }, updateFilters }: SearchFilterState) {
@@ -63,10 +62,7 @@ function RoleFilter({ filters: { role }, updateFilters }: SearchFilterState) {
             label={t('search.role.label')}
             hint={t('search.role.hint')}
             value={role}
-            options={QUALIFICATIONS.map((value) => ({
-              value,
-              label: t(`common.qualifications.${value}`),
-            }))}
+            options={listQualificationOptions()}
             onChange={(nextRole) => {
               updateFilters({ role: nextRole });
               closeSheet();

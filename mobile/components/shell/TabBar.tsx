@@ -19,7 +19,7 @@ interface TabButtonProps {
 }
 
 function TabButton({
-  tab: { name, icon, useBadgeCount = useNoBadge },
+  tab: { name, icon, useBadgeCount = useNoBadge, badgeKind = 'waiting' },
   isActive,
   onPress,
 }: TabButtonProps) {
@@ -31,7 +31,9 @@ function TabButton({
     <Touchable
       role="tab"
       aria-selected={isActive}
-      aria-label={badgeCount > 0 ? t('common.badge', { label, count: badgeCount }) : label}
+      aria-label={
+        badgeCount > 0 ? t(`common.badges.${badgeKind}`, { label, count: badgeCount }) : label
+      }
       onPress={onPress}
       style={styles.tab}
     >

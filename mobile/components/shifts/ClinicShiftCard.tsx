@@ -12,36 +12,33 @@ import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
-import { FavouriteButton } from '@/components/profile/FavouriteButton';
 import { ReturnedChangePanel } from '@/components/shifts/ChangeRequestCard';
 import { ConfirmationPanel } from '@/components/shifts/ConfirmationPanel';
 import { QuotedNote } from '@/components/shifts/QuotedNote';
 import { EditShiftButton } from '@/components/shifts/ShiftButtons';
 import { ShiftHeading } from '@/components/shifts/ShiftHeading';
 import { ShiftTags } from '@/components/shifts/ShiftTags';
+import { StatusTag } from '@/components/StatusTag';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import { useShiftActions } from '@/hooks/useShiftActions';
 import { useNow } from '@/store/clock';
 import { formatDuration, formatYen } from '@/utils/format';
 
-function FeedbackButtons({ shift: { id, worker, isFavourite } }: { shift: Shift }) {
+function ReviewButton({ shift: { id, worker } }: { shift: Shift }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (worker.displayName === null) return null;
   return (
-    <>
-      <Button
-        isCompact
-        needsConnection
-        icon="star"
-        label={t('reviews.write')}
-        onPress={() =>
-          navigation.navigate('WriteReview', { shiftId: id, targetName: worker.displayName })
-        }
-      />
-      <FavouriteButton workerId={worker.userId} isFavourite={isFavourite} />
-    </>
+    <Button
+      isCompact
+      needsConnection
+      icon="star"
+      label={t('reviews.write')}
+      onPress={() =>
+        navigation.navigate('WriteReview', { shiftId: id, targetName: worker.displayName })
+      }
+    />
   );
 }
 
@@ -66,7 +63,9 @@ export function ClinicShiftCard({ shift, children }: PropsWithChildren<{ shift: 
           </Column>
           <Icon name="chevron-right" color="hint" />
         </Row>
-        <ShiftTags shift={shift} />
+        <ShiftTags shift={shift}>
+          {shift.isFavourite && <StatusTag icon="heart" label={t('profile.favourites.tag')} />}
+        </ShiftTags>
         {confirmedHours && (
           <DetailRow
             isEmphasized
@@ -85,7 +84,7 @@ export function ClinicShiftCard({ shift, children }: PropsWithChildren<{ shift: 
         </>
       )}
       <ReturnedChangePanel shift={shift} />
-      {canReviewShift(shift, now) && !isDisputed && <FeedbackButtons shift={shift} />}
+      {canReviewShift(shift, now) && !isDisputed && <ReviewButton shift={shift} />}
       {children}
     </Card>
   );

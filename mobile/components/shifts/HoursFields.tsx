@@ -44,8 +44,8 @@ export function HoursFields({ form }: { form: SchemaForm<OutcomeFormValues> }) {
       <form.AppField name="breakMinutes">
         {(field) => (
           <field.Text
-            label={t('shifts.break')}
-            unit={t('shifts.minutesUnit')}
+            label={t('common.break')}
+            unit={t('common.units.minutes')}
             inputMode="numeric"
             selectTextOnFocus
           />

@@ -1,7 +1,7 @@
 import type { Shift } from '@inlay/core/api/shifts';
 import { getMonthOfDate } from '@inlay/core/rules/time';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
+import { SectionHeading } from '@/components/SectionHeading';
 import { formatDate } from '@/utils/format';
 
 /** Renders the month's name above the first shift of each month in a list. */
@@ -9,9 +9,5 @@ export function MonthHeading({ shift, previousShift }: { shift: Shift; previousS
   useTranslation();
   const month = getMonthOfDate(shift.date);
   if (previousShift && getMonthOfDate(previousShift.date) === month) return null;
-  return (
-    <AppText role="heading" variant="label" bold color="secondary">
-      {formatDate(month, 'month')}
-    </AppText>
-  );
+  return <SectionHeading title={formatDate(month, 'month')} />;
 }

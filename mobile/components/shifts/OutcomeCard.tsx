@@ -10,10 +10,9 @@ import { AppText } from '@/components/AppText';
 import { Card, Divider } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { Column } from '@/components/Layout';
-import { formatBreak } from '@/components/shifts/formatBreak';
 import { PayBreakdown } from '@/components/shifts/PayBreakdown';
 import { QuotedNote } from '@/components/shifts/QuotedNote';
-import { formatDate, formatInstant, formatTimeRange, formatYen } from '@/utils/format';
+import { formatBreak, formatDate, formatInstant, formatTimeRange, formatYen } from '@/utils/format';
 
 function UnworkedDetails({ shift }: { shift: Shift }) {
   const { t } = useTranslation();
@@ -50,7 +49,7 @@ export function OutcomeCard({ shift, children }: PropsWithChildren<{ shift: Shif
       {range !== postedRange && <DetailRow label={t('shifts.postedHours')} value={postedRange} />}
       {hours ? (
         <>
-          <DetailRow label={t('shifts.break')} value={formatBreak(hours.breakMinutes)} />
+          <DetailRow label={t('common.break')} value={formatBreak(hours.breakMinutes)} />
           <PayBreakdown wage={shift.wage} hours={hours} />
         </>
       ) : (

@@ -12,10 +12,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { formatBreak } from '@/components/shifts/formatBreak';
 import { colors, radii, spacing, tones } from '@/constants/theme';
 import { useNow } from '@/store/clock';
-import { formatTimeRange, formatYen } from '@/utils/format';
+import { formatBreak, formatTimeRange, formatYen } from '@/utils/format';
 
 const FIELD_NAMES = ['status', 'hours', 'break', 'reason', 'record', 'pay'] as const;
 type FieldName = (typeof FIELD_NAMES)[number];

@@ -16,7 +16,7 @@ export function PayBreakdown({ wage, hours }: { wage: number; hours: ActualHours
   return (
     <>
       <DetailRow label={t('shifts.timeWorked')} value={formatDuration(minutes)} />
-      <DetailRow label={t('shifts.wage')} value={formatYen(wage)} />
+      <DetailRow label={t('common.wage')} value={formatYen(wage)} />
       <Divider />
       <Column gap="xs">
         <DetailRow

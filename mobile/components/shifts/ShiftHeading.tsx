@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Layout';
+import { ScheduleText } from '@/components/ScheduleText';
 import { useMe } from '@/hooks/useMe';
-import { formatDate, formatName, formatTimeRange } from '@/utils/format';
+import { formatName } from '@/utils/format';
 
 export function getCounterpartName(shift: Shift, viewerRole: UserRole): string | null {
   return viewerRole === 'worker' ? shift.clinic.name : shift.worker.displayName;
@@ -23,14 +24,7 @@ export function ShiftHeading({ shift }: { shift: Shift }) {
         <AppText bold numberOfLines={2}>
           {formatName(name)}
         </AppText>
-        <Row wrap style={{ rowGap: 0 }}>
-          <AppText variant="caption" color="secondary">
-            {formatDate(shift.date)}
-          </AppText>
-          <AppText variant="caption" color="secondary">
-            {formatTimeRange(shift)}
-          </AppText>
-        </Row>
+        <ScheduleText variant="caption" color="secondary" bold={false} schedule={shift} />
       </Column>
     </Row>
   );

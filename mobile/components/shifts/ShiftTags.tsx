@@ -16,10 +16,10 @@ import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/store/clock';
 
 const PHASE_STYLES = {
-  booked: { tone: 'brand', icon: 'calendar' },
+  booked: { tone: 'success', icon: 'calendar' },
   in_progress: { tone: 'info', icon: 'activity' },
   unconfirmed: { tone: 'warning', icon: 'clock' },
-  completed: { tone: 'success', icon: 'check' },
+  completed: { tone: 'brand', icon: 'check' },
   cancelled_worker: { tone: 'neutral', icon: 'x' },
   cancelled_clinic: { tone: 'neutral', icon: 'x' },
   no_show: { tone: 'error', icon: 'user-x' },
@@ -54,16 +54,5 @@ export function ShiftTags({ shift, children }: PropsWithChildren<{ shift: Shift 
       )}
       {children}
     </Row>
-  );
-}
-
-export function PayoutTag({ payoutStatus }: Pick<Shift, 'payoutStatus'>) {
-  const { t } = useTranslation();
-  if (payoutStatus === 'none') return null;
-  return (
-    <StatusTag
-      tone={payoutStatus === 'paid' ? 'success' : 'warning'}
-      label={t(`shifts.payout.${payoutStatus}`)}
-    />
   );
 }

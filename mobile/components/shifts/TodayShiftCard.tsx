@@ -7,15 +7,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconText } from '@/components/IconText';
 import { Column, Row } from '@/components/Layout';
+import { NavyCard } from '@/components/NavyCard';
 import { MessageButton, ReportHoursButton } from '@/components/shifts/ShiftButtons';
 import { getShiftPhase, ShiftTags } from '@/components/shifts/ShiftTags';
 import { StatusTag } from '@/components/StatusTag';
 import { Touchable } from '@/components/Touchable';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useNow } from '@/store/clock';
 import { formatDuration, formatName, formatTimeRange, formatYen } from '@/utils/format';
 
@@ -30,7 +30,7 @@ export function TodayShiftCard({ shift }: { shift: Shift }) {
   );
 
   return (
-    <Card style={styles.card}>
+    <NavyCard>
       <Touchable
         style={styles.summary}
         onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
@@ -64,7 +64,7 @@ export function TodayShiftCard({ shift }: { shift: Shift }) {
         </Row>
         <Row wrap justify="space-between">
           <AppText variant="label" color="onBrandMuted">
-            {t('shifts.expectedPay')}
+            {t('common.expectedPay')}
           </AppText>
           <AppText variant="figure" color="money">
             {formatYen(calculatePay(shift.wage, period))}
@@ -76,11 +76,10 @@ export function TodayShiftCard({ shift }: { shift: Shift }) {
       ) : (
         <MessageButton shift={shift} />
       )}
-    </Card>
+    </NavyCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, backgroundColor: colors.brand },
   summary: { gap: spacing.sm },
 });

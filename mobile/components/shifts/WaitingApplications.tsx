@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Layout';
 import { PostingCard } from '@/components/postings/PostingCard';
 import { QueryFallback } from '@/components/QueryFallback';
+import { SectionHeading } from '@/components/SectionHeading';
 import { ShowMoreButton } from '@/components/ShowMoreButton';
 import type { useAppliedPostings } from '@/hooks/useApplications';
 import { listPageItems } from '@/utils/paging';
@@ -13,9 +13,7 @@ export function WaitingApplications({ query }: { query: ReturnType<typeof useApp
   if (postings.length === 0 && !query.isLoadingError) return null;
   return (
     <Column gap="md">
-      <AppText role="heading" variant="label" bold color="secondary">
-        {t('shifts.waitingApplications')}
-      </AppText>
+      <SectionHeading title={t('shifts.waitingApplications')} />
       {query.isLoadingError && <QueryFallback query={query} />}
       {postings.map((posting) => (
         <PostingCard key={posting.id} posting={posting} showsDate />

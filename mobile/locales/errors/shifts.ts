@@ -25,7 +25,7 @@ export const shiftErrors = defineMessages({
     shift_started: '開始時刻を過ぎたため、キャンセルできません。',
     shift_rebooked: '同じ募集で勤務が再度確定しています。そちらの記録を変更してください。',
     hours_overlap: '確定済みの別の勤務時間と重なっています。',
-    headcount_exceeded: 'この募集は、ほかの方の勤務で定員に達しています。',
+    headcount_exceeded: 'この募集は、他の方の勤務で定員に達しています。',
     objection_not_allowed: 'この記録には異議を申し立てられません。',
     change_already_pending: '回答待ちの変更依頼がすでにあります。',
     change_already_answered: 'この変更依頼は回答済みです。',

@@ -58,9 +58,9 @@ export const otherDates = defineMessages({
     outcomes: { applied: 'Applied. Waiting for the clinic.', booked: 'Booked' },
   },
   ja: {
-    title: 'この医院のほかの日程',
+    title: 'この医院の他の日程',
     hint: '日程を選ぶと、まとめて応募できます。',
-    loadFailed: 'ほかの日程を読み込めませんでした。',
+    loadFailed: '他の日程を読み込めませんでした。',
     selectAll: '{{count}}件すべて選択',
     marked: '働ける日',
     open: '{{schedule}}の詳細',

@@ -27,7 +27,7 @@ export const form = defineMessages({
     datesRequired: '勤務日を選んでください。',
     dateCount: '{{count}}日分を選択中',
     tooManyDates: '一度に掲載できるのは{{max}}日分までです。',
-    showGrid: 'ほかの日',
+    showGrid: '他の日',
     changeTerms: '変更',
     tooSoon: '本日{{start}}開始の募集は間に合いません。開始の30分前までに掲載する必要があります。',
     changeTimes: '{{range}}に変更する',

@@ -16,6 +16,7 @@ export const messageRoutes: FeatureRoutes = {
       component: ThreadsScreen,
       icon: 'message-circle',
       useBadgeCount: useUnreadMessageCount,
+      badgeKind: 'unread',
     },
   ],
   screens: [

@@ -1,23 +1,18 @@
-import { findDateViolation, MAX_DATES_PER_REQUEST } from '@inlay/core/rules/postings';
-import {
-  addDaysToDate,
-  addMonthsToMonth,
-  getMonthOfDate,
-  getWeekday,
-  listMonthDates,
-} from '@inlay/core/rules/time';
+import { MAX_DATES_PER_REQUEST } from '@inlay/core/rules/postings';
+import { addDaysToDate, getWeekday } from '@inlay/core/rules/time';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { CalendarCard } from '@/components/calendar/CalendarCard';
+import { DateOption } from '@/components/calendar/DateOption';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { PeriodHeader } from '@/components/calendar/PeriodHeader';
 import { Chip } from '@/components/Chip';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { useFieldBinding } from '@/components/form/formState';
 import { Row } from '@/components/Layout';
-import { DateCell } from '@/components/postings/form/DateCell';
+import { useSelectableMonth } from '@/hooks/useSelectableMonth';
 import { useToday } from '@/store/clock';
 import { showToast } from '@/store/toast';
 import { formatDate } from '@/utils/format';
@@ -28,31 +23,28 @@ interface DateGridProps {
   onToggle(dates: string[]): void;
 }
 
-function listPostableDates(month: string, today: string): string[] {
-  return listMonthDates(month).filter((date) => findDateViolation(date, today) === null);
-}
-
 function DateGrid({ selectedDates, onToggle }: DateGridProps) {
   const today = useToday();
-  const [month, setMonth] = useState(getMonthOfDate(today));
-
-  function stepMonth(step: number) {
-    const nextMonth = addMonthsToMonth(month, step);
-    if (listPostableDates(nextMonth, today).length > 0) setMonth(nextMonth);
-  }
+  const { month, selectableDates, canStep, stepMonth } = useSelectableMonth();
 
   function toggleWeekday(weekday: number) {
-    onToggle(listPostableDates(month, today).filter((date) => getWeekday(date) === weekday));
+    onToggle(selectableDates.filter((date) => getWeekday(date) === weekday));
   }
 
   return (
     <CalendarCard onStep={stepMonth}>
-      <PeriodHeader unit="month" title={formatDate(month, 'month')} onStep={stepMonth} />
+      <PeriodHeader
+        unit="month"
+        title={formatDate(month, 'month')}
+        canStep={canStep}
+        onStep={stepMonth}
+      />
       <MonthGrid
         month={month}
         onPressWeekday={toggleWeekday}
         renderDay={(date) => (
-          <DateCell
+          <DateOption
+            role="checkbox"
             date={date}
             today={today}
             isSelected={selectedDates.includes(date)}

@@ -11,7 +11,7 @@ import { AppText } from '@/components/AppText';
 import { Card, Divider } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { Column, Row } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
+import { RetryNotice } from '@/components/QueryFallback';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { PostingFormApi } from '@/hooks/usePostingForm';
 import { useMarket } from '@/hooks/usePostings';
@@ -120,11 +120,7 @@ export function MarketCard({ form }: { form: PostingFormApi }) {
         </AppText>
       </Column>
       {isUnavailable && (
-        <Notice
-          tone="neutral"
-          message={t('postings.market.unavailable')}
-          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-        />
+        <RetryNotice query={query} tone="neutral" message={t('postings.market.unavailable')} />
       )}
       {query.isEnabled && !isUnavailable && <MarketFigures values={values} market={query.data} />}
       <TotalCost values={values} />

@@ -1,6 +1,5 @@
 import { parseInteger } from '@inlay/core/input/numbers';
 import { getLegalBreakMinutes, isBreakLegal } from '@inlay/core/rules/breaks';
-import { QUALIFICATIONS } from '@inlay/core/rules/enums';
 import { getMinimumWage } from '@inlay/core/rules/minimum-wages';
 import { MAX_DUTIES_LENGTH } from '@inlay/core/rules/postings';
 import { useStore } from '@tanstack/react-form';
@@ -8,8 +7,9 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { useClinicPrefecture, type PostingFormApi } from '@/hooks/usePostingForm';
-import { formatDate, formatPrefecture, formatYen } from '@/utils/format';
+import { useOwnClinic } from '@/hooks/useMe';
+import type { PostingFormApi } from '@/hooks/usePostingForm';
+import { formatDate, formatPrefecture, formatYen, listQualificationOptions } from '@/utils/format';
 
 interface FormProps {
   form: PostingFormApi;
@@ -17,13 +17,10 @@ interface FormProps {
 
 export function RoleField({ form }: FormProps) {
   const { t } = useTranslation();
-  const options = QUALIFICATIONS.map((value) => ({
-    value,
-    label: t(`common.qualifications.${value}`),
-  }));
+
   return (
     <form.AppField name="role" listeners={{ onChange: () => form.setFieldValue('inviteeIds', []) }}>
-      {(field) => <field.Choice label={t('postings.role')} options={options} />}
+      {(field) => <field.Choice label={t('postings.role')} options={listQualificationOptions()} />}
     </form.AppField>
   );
 }
@@ -73,8 +70,8 @@ export function PeriodFields({ form, children }: PropsWithChildren<FormProps>) {
           <form.AppField name="breakMinutes">
             {(field) => (
               <field.Text
-                label={t('postings.break')}
-                unit={t('postings.units.minutes')}
+                label={t('common.break')}
+                unit={t('common.units.minutes')}
                 inputMode="numeric"
               />
             )}
@@ -85,7 +82,7 @@ export function PeriodFields({ form, children }: PropsWithChildren<FormProps>) {
             {(field) => (
               <field.Text
                 label={t('postings.headcount')}
-                unit={t('postings.units.people')}
+                unit={t('common.units.people')}
                 inputMode="numeric"
               />
             )}
@@ -99,7 +96,7 @@ export function PeriodFields({ form, children }: PropsWithChildren<FormProps>) {
 
 export function WageField({ form }: FormProps) {
   const { t } = useTranslation();
-  const prefecture = useClinicPrefecture();
+  const { prefecture } = useOwnClinic();
   const { yen, effectiveFrom } = getMinimumWage(prefecture);
   const hint = t('postings.form.minimumWage', {
     prefecture: formatPrefecture(prefecture),
@@ -110,9 +107,9 @@ export function WageField({ form }: FormProps) {
     <form.AppField name="wage">
       {(field) => (
         <field.Text
-          label={t('postings.wage')}
+          label={t('common.wage')}
           hint={hint}
-          unit={t('postings.units.yen')}
+          unit={t('common.units.yen')}
           inputMode="numeric"
         />
       )}

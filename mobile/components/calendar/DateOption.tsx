@@ -10,15 +10,18 @@ import { getDateColor } from '@/utils/calendarGrid';
 import { formatDate } from '@/utils/format';
 
 const MAX_FONT_SCALE = 1.3;
+const CELL_MARGIN = 1.5;
+export const DATE_OPTION_HEIGHT = sizes.touchTarget + 2 * CELL_MARGIN;
 
-interface DateCellProps {
+interface DateOptionProps {
+  role: 'checkbox' | 'radio';
   date: string;
   today: string;
   isSelected: boolean;
   onPress(): void;
 }
 
-export function DateCell({ date, today, isSelected, onPress }: DateCellProps) {
+export function DateOption({ role, date, today, isSelected, onPress }: DateOptionProps) {
   const { t } = useTranslation();
   // A selected date that passed at midnight stays enabled, so that it can be removed.
   const isDisabled = !isSelected && findDateViolation(date, today) !== null;
@@ -29,7 +32,7 @@ export function DateCell({ date, today, isSelected, onPress }: DateCellProps) {
 
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-checked={isSelected}
       aria-label={labelParts.filter(Boolean).join(t('calendar.spoken.separator'))}
       disabled={isDisabled}
@@ -52,7 +55,7 @@ export function DateCell({ date, today, isSelected, onPress }: DateCellProps) {
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {holidayName}
+            {t('calendar.holiday')}
           </AppText>
         )}
       </View>
@@ -61,7 +64,7 @@ export function DateCell({ date, today, isSelected, onPress }: DateCellProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, padding: 1.5 },
+  target: { flexGrow: 1, padding: CELL_MARGIN },
   cell: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
@@ -69,6 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.input,
   },
-  today: { borderWidth: 2, borderColor: colors.money },
+  today: { borderWidth: 2, borderColor: colors.brand },
   selected: { backgroundColor: colors.brand },
 });

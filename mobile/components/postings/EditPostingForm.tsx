@@ -28,14 +28,14 @@ function SingleDateField() {
   );
 }
 
-interface PostingFormProps {
+interface EditPostingFormProps {
   posting: Posting;
-  submitLabel: string;
+
   onSubmit(terms: PostingTerms): Promise<void>;
 }
 
-/** Edits one existing posting. */
-export function PostingForm({ posting, submitLabel, onSubmit }: PostingFormProps) {
+export function EditPostingForm({ posting, onSubmit }: EditPostingFormProps) {
+  const { t } = useTranslation();
   const form = usePostingForm({
     template: posting,
     savedSchedule: posting,
@@ -50,7 +50,7 @@ export function PostingForm({ posting, submitLabel, onSubmit }: PostingFormProps
       <MarketCard form={form} />
       <DutiesField form={form} />
       <form.AppForm>
-        <form.SubmitButton label={submitLabel} />
+        <form.SubmitButton label={t('common.save')} />
       </form.AppForm>
     </ScrollContent>
   );

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Layout';
 import { formatDate, formatTimeRange } from '@/utils/format';
 
-type ScheduleTextProps = Pick<ComponentProps<typeof AppText>, 'variant' | 'color'> & {
+type ScheduleTextProps = Pick<ComponentProps<typeof AppText>, 'variant' | 'color' | 'bold'> & {
   schedule: DatedTimeRange;
 };
 
@@ -14,7 +14,7 @@ type ScheduleTextProps = Pick<ComponentProps<typeof AppText>, 'variant' | 'color
 export function ScheduleText({ schedule, ...textProps }: ScheduleTextProps) {
   useTranslation();
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap rowGap="none" style={styles.row}>
       <AppText bold {...textProps}>
         {formatDate(schedule.date)}
       </AppText>
@@ -26,5 +26,5 @@ export function ScheduleText({ schedule, ...textProps }: ScheduleTextProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, rowGap: 0 },
+  row: { flexShrink: 1 },
 });
