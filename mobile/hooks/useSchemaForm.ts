@@ -1,7 +1,6 @@
 import { toFieldErrors, validateInput } from '@inlay/core/errors/field-errors';
 import { createFormHook, revalidateLogic } from '@tanstack/react-form';
 import { useEffect, useRef } from 'react';
-import { Text } from 'react-native';
 import type { z } from 'zod';
 import {
   FormChoice,

@@ -90,7 +90,7 @@ describe('the verification form', () => {
     requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
     const { services } = await openVerification();
     await pressButton('Choose an image');
-    await pressButton('Open settings');
+    await pressButton('Open phone settings');
 
     expect(launchImageLibraryAsync).not.toHaveBeenCalled();
     expect(services.openSystemSettings).toHaveBeenCalled();

@@ -50,7 +50,7 @@ export function DocumentImageField({ label, hint, storedImageId }: DocumentImage
         <Notice
           tone="warning"
           message={t('profile.verification.accessDenied')}
-          action={{ label: t('profile.verification.openSettings'), onPress: openSystemSettings }}
+          action={{ label: t('common.openSystemSettings'), onPress: openSystemSettings }}
         />
       )}
       <Button
