@@ -126,3 +126,16 @@ test('an expired ticket returns to the phone number', async () => {
   expect(screen.getByText(/That took too long/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });
+
+test('deletion warns of an unanswered change request', async () => {
+  const preview = {
+    bookedShiftCount: 0,
+    pendingChangeCount: 1,
+    owedAmount: 0,
+    hasBankAccount: false,
+  };
+  await openSettings({ 'GET /me/deletion-preview': preview });
+  await pressButton('Delete account');
+
+  expect(screen.getByText(/You have a change request to answer/)).toBeOnTheScreen();
+});
