@@ -1,10 +1,9 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { loadNextPage } from '@/utils/paging';
+import { loadNextPage, type PagedQuery } from '@/utils/paging';
 
 /** Loads the next page of a list that is part of a larger screen. */
-export function ShowMoreButton({ query }: { query: UseInfiniteQueryResult }) {
+export function ShowMoreButton({ query }: { query: PagedQuery }) {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (

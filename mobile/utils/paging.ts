@@ -13,11 +13,16 @@ export function listPageItems<Item>(data: Partial<InfiniteData<Page<Item>>> | un
   return data?.pages?.flatMap((page) => page.items) ?? [];
 }
 
-export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
+export type PagedQuery = UseInfiniteQueryResult<InfiniteData<unknown>>;
+
+/** Never cancels a refresh in flight, which would leave the earlier pages out of date. */
+export async function loadNextPage(query: PagedQuery): Promise<void> {
   if (!query.hasNextPage) return;
-  // Cancelling a refresh would leave the earlier pages out of date, so it is awaited first.
-  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-  await query.fetchNextPage({ cancelRefetch: false });
+  const result = await query.fetchNextPage({ cancelRefetch: false });
+  // During a refresh, the first call only waits for it and adds no page.
+  const isPageMissing = result.data?.pages.length === query.data?.pages.length;
+  if (isPageMissing && result.isSuccess && result.hasNextPage)
+    await query.fetchNextPage({ cancelRefetch: false });
 }
 
 function findCachedListItem<Item extends { id: string }>(

@@ -54,17 +54,19 @@ export function WeekStrip(props: WeekStripProps) {
     onSelectDate(addDaysToDate(selectedDate, step * DAYS_PER_WEEK));
   return (
     <CalendarCard onStep={stepWeek}>
-      <PeriodHeader
-        unit="week"
-        title={formatDate(selectedDate, 'month')}
-        onStep={stepWeek}
-        onPressToday={selectedDate === today ? undefined : () => onSelectDate(today)}
-      />
-      <Row gap="none" align="stretch">
-        {listWeekDates(selectedDate).map((date) => (
-          <WeekStripDay key={date} date={date} {...props} />
-        ))}
-      </Row>
+      <Column gap="xs">
+        <PeriodHeader
+          unit="week"
+          title={formatDate(selectedDate, 'month')}
+          onStep={stepWeek}
+          onPressToday={selectedDate === today ? undefined : () => onSelectDate(today)}
+        />
+        <Row gap="none" align="stretch">
+          {listWeekDates(selectedDate).map((date) => (
+            <WeekStripDay key={date} date={date} {...props} />
+          ))}
+        </Row>
+      </Column>
     </CalendarCard>
   );
 }

@@ -7,7 +7,7 @@ import { PeriodHeader } from '@/components/calendar/PeriodHeader';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useSelectableMonth } from '@/hooks/useSelectableMonth';
 import { useToday } from '@/store/clock';
 import { formatDate } from '@/utils/format';
@@ -71,6 +71,10 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
 }
 
 const styles = StyleSheet.create({
-  // The header, the weekday names and six weeks, so that the arrows stay still between months.
-  calendar: { minHeight: 2 * sizes.touchTarget + 6 * DATE_OPTION_HEIGHT },
+  calendar: {
+    // The header, the weekday names and six weeks, so that the arrows stay still between months.
+    minHeight: 2 * sizes.touchTarget + 6 * DATE_OPTION_HEIGHT,
+    // Keeps each day 44 dp wide at 320 dp.
+    marginHorizontal: -spacing.lg,
+  },
 });

@@ -18,7 +18,6 @@ import { QuotedNote } from '@/components/shifts/QuotedNote';
 import { EditShiftButton } from '@/components/shifts/ShiftButtons';
 import { ShiftHeading } from '@/components/shifts/ShiftHeading';
 import { ShiftTags } from '@/components/shifts/ShiftTags';
-import { StatusTag } from '@/components/StatusTag';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import { useShiftActions } from '@/hooks/useShiftActions';
@@ -61,11 +60,14 @@ export function ClinicShiftCard({ shift, children }: PropsWithChildren<{ shift: 
           <Column fill>
             <ShiftHeading shift={shift} />
           </Column>
+          {shift.isFavourite && (
+            <Row accessible role="img" aria-label={t('profile.favourites.tag')}>
+              <Icon name="heart" size={16} color="danger" />
+            </Row>
+          )}
           <Icon name="chevron-right" color="hint" />
         </Row>
-        <ShiftTags shift={shift}>
-          {shift.isFavourite && <StatusTag icon="heart" label={t('profile.favourites.tag')} />}
-        </ShiftTags>
+        <ShiftTags shift={shift} />
         {confirmedHours && (
           <DetailRow
             isEmphasized
