@@ -6,6 +6,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { IdempotentReleasePool } from './idempotent-release-pool.ts';
 import type { Tables } from './tables.ts';
 
 export type Database = Kysely<Tables>;
@@ -32,8 +33,12 @@ function createTypeParsers(): pg.TypeOverrides {
   return parsers;
 }
 
-function createGuardedPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...config });
+function createGuardedPool(
+  PoolClass: typeof pg.Pool,
+  config: pg.PoolConfig,
+  logger: Logger,
+): pg.Pool {
+  const pool = new PoolClass({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...config });
   // Without these listeners, a dropped connection would end the process.
   const logError = (error: Error) => logger.warn({ err: error }, 'Database connection lost');
   pool.on('error', logError);
@@ -44,6 +49,7 @@ function createGuardedPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
 export function createPool(connectionString: string, poolSize: number, logger: Logger): pg.Pool {
   // JIT compilation takes longer than any of the server's queries.
   return createGuardedPool(
+    pg.Pool,
     { connectionString, max: poolSize, types: createTypeParsers(), options: '-c jit=off' },
     logger,
   );
@@ -51,7 +57,7 @@ export function createPool(connectionString: string, poolSize: number, logger: L
 
 /** graphile-worker expects the driver's default type parsers. */
 export function createJobPool(connectionString: string, poolSize: number, logger: Logger): pg.Pool {
-  return createGuardedPool({ connectionString, max: poolSize }, logger);
+  return createGuardedPool(IdempotentReleasePool, { connectionString, max: poolSize }, logger);
 }
 
 export function createDatabase(pool: pg.Pool): Database {

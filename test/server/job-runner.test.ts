@@ -1,4 +1,5 @@
 import { runStatement } from '@inlay/dev/database';
+import { createJobPool } from '@inlay/server/db/connection';
 import { startJobRunner, unlockAbandonedJobs } from '@inlay/server/jobs';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { collectPushes, registerDevice } from '../support/push-actions.ts';
@@ -118,4 +119,17 @@ test('jobs run again after two results fail to be recorded', async () => {
   await insertNotifications('message');
 
   await expectPush('message');
+});
+
+test('the job pool ignores a repeated release of a client', async () => {
+  const pool = createJobPool(server.databaseUrl, 1, server.context.logger);
+  onTestFinished(() => pool.end());
+  const releaseClient = await new Promise((resolve) =>
+    pool.connect((_error, _client, release) => resolve(release)),
+  );
+
+  releaseClient();
+  releaseClient();
+
+  expect(pool.idleCount).toBe(1);
 });
