@@ -62,7 +62,7 @@ export async function listClinicPins(
   workerId: string,
   { south = -90, north = 90, west = -180, east = 180, ...filters }: ClinicPinsQuery,
 ): Promise<ClinicPins> {
-  const scope = await resolveSearchScope(context, workerId, { ...filters, matching: false });
+  const scope = await resolveSearchScope(context, workerId, filters);
   const [summary] = await selectPinSummary(context, { ...scope, south, north, west, east });
   if (!summary) return { pins: [], clinicCount: 0, postingCount: 0, extent: null };
   const { pins, clinicCount, postingCount, ...extent } = summary;

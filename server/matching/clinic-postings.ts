@@ -12,7 +12,7 @@ export async function searchClinicPostings(
   clinicId: string,
   query: ClinicPostingsQuery,
 ) {
-  const scope = await resolveSearchScope(context, workerId, { ...query, matching: false });
+  const scope = await resolveSearchScope(context, workerId, query);
   const results = sql<{ id: string; startsAt: string; total: number }>`(
     select posting.id, posting.starts_at, count(*) over () as total
     from ${buildScopeSource((key) => sql`${scope[key]}`)}

@@ -52,8 +52,10 @@ export function selectMatchingPostings(now: Expression<string>): RawBuilder<unkn
     select posting.id, posting.clinic_id, posting.lat, posting.lng, posting.wage, posting.starts_at
     from postings posting
     where ${buildScheduleCondition(now)}`;
+  // `offset 0` keeps a caller's map bounds out of the first branch, where they would make the
+  // planner choose the location index.
   return sql`(
-    ${selectScheduled} and cardinality(area.prefectures) > 0 and ${isInPrefectures}
+    (${selectScheduled} and cardinality(area.prefectures) > 0 and ${isInPrefectures} offset 0)
     union all
     ${selectScheduled} and not ${isInPrefectures} and ${isWithinRadius}
   )`;

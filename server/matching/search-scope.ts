@@ -25,7 +25,7 @@ export interface SearchScope {
   now: string;
 }
 
-export type SearchFilters = Omit<SearchQuery, 'sort' | 'cursor' | 'limit'>;
+export type SearchFilters = Omit<SearchQuery, 'matching' | 'sort' | 'cursor' | 'limit'>;
 
 const selectWorkerDay = definePreparedQuery(
   'select_worker_day',

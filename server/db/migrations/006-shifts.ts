@@ -42,8 +42,8 @@ create table shifts (
 create unique index one_uncancelled_shift_per_application on shifts (application_id)
   where status in ('booked', 'completed', 'no_show');
 create index on shifts (posting_id);
-create index on shifts (worker_id, starts_at, id);
-create index on shifts (clinic_id, starts_at, id);
+create index on shifts (worker_id, starts_at, id) include (status);
+create index on shifts (clinic_id, starts_at, id) include (status);
 create index completed_shifts_by_pair on shifts (worker_id, clinic_id) where status = 'completed';
 create index shifts_to_remind on shifts (starts_at)
   where status = 'booked' and worker_reminded_at is null;

@@ -9,6 +9,6 @@ create table reviews (
   created_at timestamptz not null,
   -- Set by the operator. A hidden review is neither listed nor rated.
   hidden_at timestamptz,
-  unique (shift_id, target_type)
+  unique (shift_id, target_type) include (id, stars, created_at, hidden_at)
 );
 `;
