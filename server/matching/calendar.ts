@@ -2,7 +2,8 @@ import type { CalendarDay } from '@inlay/core/api/calendar';
 import { listMonthDates } from '@inlay/core/rules/time';
 import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
-import { definePreparedQuery, type GetParameter } from '../db/prepared-query.ts';
+import { defineBatchedQuery } from '../db/batched-query.ts';
+import type { GetParameter } from '../db/prepared-query.ts';
 import { selectMatchingPostings } from './predicates.ts';
 
 type DayTuple = [isMarked: boolean, start: string | null, end: string | null, matchCount: number];
@@ -11,11 +12,12 @@ type DayTuple = [isMarked: boolean, start: string | null, end: string | null, ma
  * Selects 31 days from `from` as one JSON value, which the driver reads faster than 31 rows.
  * Marked days are counted. Unmarked days stop at their first match.
  */
-const selectDays = definePreparedQuery(
+const selectDays = defineBatchedQuery(
   'select_calendar_days',
+  { workerId: 'uuid', from: 'date', now: 'timestamptz' },
   (db, getParameter: GetParameter<{ workerId: string; from: string; now: string }>) => {
     const matches = selectMatchingPostings(getParameter('now'));
-    const from = sql`${getParameter('from')}::date`;
+    const from = getParameter('from');
     return sql<{ days: DayTuple[] }>`
       select json_agg(json_build_array(
         day.is_marked, left(day.start_time::text, 5), left(day.end_time::text, 5),
@@ -32,7 +34,7 @@ const selectDays = definePreparedQuery(
           and marked.date between ${from} and ${from} + 30
           and marked.date = ${from} + day_offset
       ) day
-      left join worker_profiles area on area.user_id = ${getParameter('workerId')}`.compile(db);
+      left join worker_profiles area on area.user_id = ${getParameter('workerId')}`;
   },
 );
 
