@@ -1,6 +1,6 @@
 import { findDateViolation } from '@inlay/core/rules/postings';
 import { addMonthsToMonth, getMonthOfDate, getWeekday } from '@inlay/core/rules/time';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { CalendarCard } from '@/components/calendar/CalendarCard';
 import { DayCell } from '@/components/calendar/DayCell';
 import { CalendarLegend } from '@/components/calendar/DayMarks';
@@ -35,16 +35,25 @@ export function AvailabilityGrid({ selection }: { selection: CalendarSelection }
     [today, markDays, clearDays, selectDate],
   );
 
-  function handleWeekdayPress(weekday: number) {
-    const unmarkedDays = (days ?? []).filter(
-      (day) =>
-        getWeekday(day.date) === weekday &&
-        !day.available &&
-        findDateViolation(day.date, today) === null,
-    );
-    if (unmarkedDays.length > 0) markDays(unmarkedDays);
-    selectWeekday(weekday);
-  }
+  // Read through a ref, so that marking a day does not redraw the weekday headings.
+  const daysRef = useRef(days);
+  useEffect(() => {
+    daysRef.current = days;
+  }, [days]);
+
+  const handleWeekdayPress = useCallback(
+    (weekday: number) => {
+      const unmarkedDays = (daysRef.current ?? []).filter(
+        (day) =>
+          getWeekday(day.date) === weekday &&
+          !day.available &&
+          findDateViolation(day.date, today) === null,
+      );
+      if (unmarkedDays.length > 0) markDays(unmarkedDays);
+      selectWeekday(weekday);
+    },
+    [today, markDays, selectWeekday],
+  );
 
   function renderDay(date: string) {
     const day = days?.find((candidate) => candidate.date === date);

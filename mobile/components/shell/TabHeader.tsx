@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +12,7 @@ import { useMe } from '@/hooks/useMe';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import { formatPrefecture } from '@/utils/format';
 
-export function TabHeader() {
+export const TabHeader = memo(function TabHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -50,7 +51,7 @@ export function TabHeader() {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {
