@@ -13,10 +13,9 @@ function CopyAge({ dataUpdatedAt }: { dataUpdatedAt: number }) {
   // Subscribes to the clock so that the age keeps counting.
   useNow();
   const age = formatAge(dataUpdatedAt);
-  if (age === null) return null;
   return (
     <AppText variant="caption" color="warning">
-      {t('common.offline.copyAge', { age })}
+      {age === null ? t('common.offline.recentCopy') : t('common.offline.copyAge', { age })}
     </AppText>
   );
 }

@@ -50,6 +50,7 @@ export const common = defineMessages({
     offline: {
       title: 'Offline',
       copyAge: 'Saved {{age}}',
+      recentCopy: 'Saved just now',
       noCopy: 'This will load as soon as the connection returns.',
       actionDisabled: 'Available when you are back online.',
     },
@@ -134,6 +135,7 @@ export const common = defineMessages({
     offline: {
       title: 'オフライン',
       copyAge: '{{age}}の情報',
+      recentCopy: '1分以内の情報',
       noCopy: '接続が戻ると自動で読み込みます。',
       actionDisabled: 'オンラインに戻ると操作できます。',
     },

@@ -22,6 +22,7 @@ const DATE_PATTERNS = {
   long: { ja: 'yyyy年M月d日(E)', en: 'EEE d MMM yyyy' },
   spoken: { ja: 'M月d日 EEEE', en: 'EEEE d MMMM' },
   month: { ja: 'yyyy年M月', en: 'MMMM yyyy' },
+  compactMonth: { ja: 'yyyy年M月', en: 'MMM yyyy' },
   shortMonth: { ja: 'M月', en: 'MMM' },
   weekday: { ja: 'EEEE', en: 'EEEE' },
   shortWeekday: { ja: 'E', en: 'EEE' },

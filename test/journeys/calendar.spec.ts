@@ -111,7 +111,7 @@ test('a swipe changes the month without marking a day, and Today returns', async
 }) => {
   const page = await openApp(await server.createWorker());
   await getFebruaryCell(page, 19).dragTo(getFebruaryCell(page, 15), { steps: 10 });
-  await expect(getText(page, 'March 2027')).toBeVisible();
+  await expect(getText(page, 'Mar 2027')).toBeVisible();
 
   await pressButton(page, 'Today');
   await expect(getFebruaryCell(page, 19)).toHaveAccessibleName(/Not marked/);

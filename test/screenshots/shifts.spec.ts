@@ -94,7 +94,7 @@ test('a shortfall with long names and large amounts', async ({ server, openApp, 
   await selectTab(page, t('common.tabs.MyShifts'));
   await captureScreen(page, 'my-shifts-empty');
   await selectTab(page, t('shifts.groups.completed.label'));
-  await pressRow(page, t('shifts.payout.paid'));
+  await pressRow(page, t('payouts.statuses.paid'));
   await captureScreen(page, 'shift-shortfall');
   await pressButton(page, t('shifts.objection.action'));
   await captureScreen(page, 'shift-objection');

@@ -70,6 +70,7 @@ export function AvailabilityGrid({ selection }: { selection: CalendarSelection }
     );
   }
 
+  const isCurrentMonth = month === getMonthOfDate(today);
   const stepMonth = (step: number) => showMonth(addMonthsToMonth(month, step));
 
   return (
@@ -78,9 +79,9 @@ export function AvailabilityGrid({ selection }: { selection: CalendarSelection }
       <CalendarCard onStep={stepMonth}>
         <PeriodHeader
           unit="month"
-          title={formatDate(month, 'month')}
+          title={formatDate(month, isCurrentMonth ? 'month' : 'compactMonth')}
           onStep={stepMonth}
-          onPressToday={month === getMonthOfDate(today) ? undefined : showToday}
+          onPressToday={isCurrentMonth ? undefined : showToday}
         />
         {days ? (
           <MonthGrid month={month} renderDay={renderDay} onPressWeekday={handleWeekdayPress} />

@@ -57,7 +57,7 @@ export function WeekStrip(props: WeekStripProps) {
       <Column gap="xs">
         <PeriodHeader
           unit="week"
-          title={formatDate(selectedDate, 'month')}
+          title={formatDate(selectedDate, 'compactMonth')}
           onStep={stepWeek}
           onPressToday={selectedDate === today ? undefined : () => onSelectDate(today)}
         />
