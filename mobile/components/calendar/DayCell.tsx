@@ -40,7 +40,7 @@ export const DayCell = memo(function DayCell({
   const { date } = day;
   const isPast = date < today;
   const isMarked = day.available && !isPast;
-  const isHoliday = getHolidayName(date, getLanguage()) !== null;
+  const holidayName = getHolidayName(date, 'ja');
   const hoursName = getHoursName(day);
   const mainEntry = entries.find((entry) => entry.kind !== 'applied') ?? entries[0];
   const pickColor = (color: ColorName) => (isSelected ? 'onBrand' : color);
@@ -67,14 +67,16 @@ export const DayCell = memo(function DayCell({
             {Number(date.slice(8))}
           </AppText>
         </View>
-        {isHoliday && (
+        {holidayName !== null && (
           <AppText
             variant="micro"
             color={pickColor('error')}
-            numberOfLines={1}
+            align="center"
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {t('calendar.holiday')}
+            {/* The English names are too long for a cell. */}
+            {getLanguage() === 'ja' ? holidayName : t('calendar.holiday')}
           </AppText>
         )}
         {isMarked && (
