@@ -10,6 +10,7 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 /** Slightly under the true 111.195, so that rounding never puts a match outside the bounding box. */
 const KM_PER_DEGREE = sql.lit(Math.floor((EARTH_RADIUS_KM * Math.PI) / 180));
 
+// The index verified_workers_by_bounds repeats these expressions. Changing them needs a migration.
 const latitudeDelta = sql`(area.radius_km::float8 / ${KM_PER_DEGREE})`;
 const longitudeDelta = sql`(${latitudeDelta} / cos(radians(area.lat)))`;
 
