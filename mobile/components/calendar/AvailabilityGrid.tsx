@@ -75,7 +75,6 @@ export function AvailabilityGrid({ selection }: { selection: CalendarSelection }
 
   return (
     <>
-      <RefreshFailureNotice query={query} />
       <CalendarCard onStep={stepMonth}>
         <PeriodHeader
           unit="month"
@@ -90,6 +89,8 @@ export function AvailabilityGrid({ selection }: { selection: CalendarSelection }
         )}
         <CalendarLegend />
       </CalendarCard>
+      {/* Below the grid, so that showing or hiding it never moves a day under the user's finger. */}
+      <RefreshFailureNotice query={query} />
     </>
   );
 }
