@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { AppContext } from './context.ts';
 import { FEATURES } from './features.ts';
 import { addAccessControl } from './http/access.ts';
@@ -26,7 +26,12 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     frameworkErrors: sendError,
   });
 
-  await app.register(helmet);
+  // @fastify/helmet would rebuild this middleware on every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+
   if (settings.CORS_ORIGINS.length > 0) {
     await app.register(cors, {
       origin: settings.CORS_ORIGINS,

@@ -1,6 +1,6 @@
 import { validateInput } from '@inlay/core/errors/field-errors';
 import type { FastifyInstance } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ApiError, createValidationError } from './api-error.ts';
 
 /** Clients write an unset query parameter as `date=`. */
@@ -10,17 +10,19 @@ function omitEmptyValues(query: object): object {
 
 /** Validates requests against their zod schemas, and strips undeclared fields from responses. */
 export function addSchemaCompilers(app: FastifyInstance): void {
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (data) => {
-    const input: unknown = httpPart === 'querystring' ? omitEmptyValues(data as object) : data;
-    const result = validateInput(schema, input ?? {});
-    if (result.success) return { value: result.data };
-    if (httpPart === 'params')
-      return { error: new ApiError('not_found', 'A path parameter is malformed') };
-    return { error: createValidationError(result.error) };
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => {
+    const compiledSchema = z.compile(schema);
+    return (data) => {
+      const input: unknown = httpPart === 'querystring' ? omitEmptyValues(data as object) : data;
+      const result = validateInput(compiledSchema, input ?? {});
+      if (result.success) return { value: result.data };
+      if (httpPart === 'params')
+        return { error: new ApiError('not_found', 'A path parameter is malformed') };
+      return { error: createValidationError(result.error) };
+    };
   });
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (data) => JSON.stringify(compiledSchema.parse(data));
+  });
 }

@@ -18,6 +18,13 @@ test('the health check needs no token', async () => {
   expect((await server.request(null, 'GET', '/health')).status).toBe(200);
 });
 
+test.each(['/health', '/me'])('the response to %s has security headers', async (url) => {
+  expect((await server.app.inject({ url })).headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test('the wrong role gets 403', async () => {
   expect(await server.request(await server.createWorker(), 'GET', '/me/postings')).toMatchObject(
     buildRefusal(403, 'wrong_role'),
