@@ -26,7 +26,7 @@ export interface Schedule {
 }
 
 export function hasStarted(schedule: Schedule, now: Date): boolean {
-  return now >= toInstant(schedule.date, schedule.start);
+  return now.getTime() >= toInstant(schedule.date, schedule.start).getTime();
 }
 
 /** An open posting closes at its start, whether or not the sweep has stored that yet. */

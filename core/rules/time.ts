@@ -31,7 +31,10 @@ export function getJapanTime(instant: Date): string {
 }
 
 export function toInstant(date: string, time: string): Date {
-  return new Date(`${date}T${time}:00+09:00`);
+  const year = Number(date.slice(0, 4));
+  const monthIndex = Number(date.slice(5, 7)) - 1;
+  const day = Number(date.slice(8, 10));
+  return new Date(Date.UTC(year, monthIndex, day, 0, toMinuteOfDay(time)) - JAPAN_OFFSET_MS);
 }
 
 export function toMinuteOfDay(time: string): number {

@@ -4,6 +4,7 @@ import {
   addMonthsToMonth,
   DAY_MS,
   getJapanDate,
+  getJapanTime,
   getMonthOfDate,
   getWeekday,
   hasOverlap,
@@ -22,6 +23,20 @@ describe.each(['UTC', 'America/Los_Angeles', 'Asia/Tokyo', 'America/Santiago'])(
     test('the date changes at midnight in Japan', () => {
       expect(getJapanDate(new Date('2027-02-11T14:59:59Z'))).toBe('2027-02-11');
       expect(getJapanDate(new Date('2027-02-11T15:00:00Z'))).toBe('2027-02-12');
+    });
+
+    test('toInstant agrees with the ISO parser', () => {
+      const range = {
+        min: new Date('2000-01-01'),
+        max: new Date('2099-12-31'),
+        noInvalidDate: true,
+      };
+      fc.assert(
+        fc.property(fc.date(range), (instant) => {
+          const [date, time] = [getJapanDate(instant), getJapanTime(instant)];
+          expect(toInstant(date, time)).toEqual(new Date(`${date}T${time}+09:00`));
+        }),
+      );
     });
 
     test('12 February 2027 is a Friday', () => {
