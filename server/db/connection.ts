@@ -13,6 +13,8 @@ export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection has to plan each prepared query again. The driver's default is 10 seconds. */
+const IDLE_TIMEOUT_MS = 180_000;
 const DATE_ARRAY_OID = 1182;
 const TEXT_ARRAY_OID = 1009;
 
@@ -50,7 +52,13 @@ export function createPool(connectionString: string, poolSize: number, logger: L
   // JIT compilation takes longer than any of the server's queries.
   return createGuardedPool(
     pg.Pool,
-    { connectionString, max: poolSize, types: createTypeParsers(), options: '-c jit=off' },
+    {
+      connectionString,
+      max: poolSize,
+      idleTimeoutMillis: IDLE_TIMEOUT_MS,
+      types: createTypeParsers(),
+      options: '-c jit=off',
+    },
     logger,
   );
 }
