@@ -1,8 +1,11 @@
 import type { UserRole } from '@inlay/core/rules/enums';
 import { DAY_MS, HOUR_MS } from '@inlay/core/rules/time';
+import { sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { AppContext } from '../context.ts';
+import { defineBatchedQuery } from '../db/batched-query.ts';
 import type { Database } from '../db/connection.ts';
-import { definePreparedQuery, type GetParameter } from '../db/prepared-query.ts';
+import type { GetParameter } from '../db/prepared-query.ts';
 import { createToken, hashToken } from '../secrets.ts';
 
 const IDLE_LIFETIME_MS = 60 * DAY_MS;
@@ -41,30 +44,33 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
   return token;
 }
 
-const selectSession = definePreparedQuery(
+const selectSession = defineBatchedQuery(
   'select_session',
-  (db, getParameter: GetParameter<{ tokenHash: Buffer; now: string }>) =>
+  { tokenHash: 'text', now: 'timestamptz' },
+  (db, getParameter: GetParameter<{ tokenHash: string; now: string }>) =>
     db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select([
-        'sessions.id',
-        'sessions.userId',
-        'users.role',
-        'sessions.createdAt',
-        'sessions.lastUsedAt',
-      ])
-      .where('sessions.tokenHash', '=', getParameter('tokenHash'))
+      .select((eb) =>
+        jsonBuildObject({
+          id: eb.ref('sessions.id'),
+          userId: eb.ref('sessions.userId'),
+          role: eb.ref('users.role'),
+          createdAt: eb.ref('sessions.createdAt'),
+          lastUsedAt: eb.ref('sessions.lastUsedAt'),
+        }).as('session'),
+      )
+      .where('sessions.tokenHash', '=', sql<Buffer>`decode(${getParameter('tokenHash')}, 'hex')`)
       .where('sessions.expiresAt', '>', getParameter('now'))
       .where('users.suspendedAt', 'is', null)
       .where('users.deletedAt', 'is', null)
-      .compile(),
+      .$asScalar(),
 );
 
 export async function findSession(context: AppContext, token: string): Promise<Session | null> {
   const now = context.clock.now();
-  const [row] = await selectSession(context, {
-    tokenHash: hashToken(token),
+  const row = await selectSession(context, {
+    tokenHash: hashToken(token).toString('hex'),
     now: now.toISOString(),
   });
   if (!row) return null;

@@ -1,21 +1,21 @@
 import DataLoader from 'dataloader';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import type { AppContext } from '../context.ts';
-import type { Database } from './connection.ts';
-import { definePreparedQuery, type GetParameter } from './prepared-query.ts';
+import { definePreparedQuery, type BuildExpression, type GetParameter } from './prepared-query.ts';
 
 /** Small enough that a burst still spreads over several connections. */
-const MAX_BATCH_SIZE = 8;
+const MAX_BATCH_SIZE = 16;
 
 /**
- * Like `definePreparedQuery`, but calls made in one turn of the event loop share a round trip and
- * PostgreSQL's executor start-up. Nothing is cached. `parameterTypes` gives each SQL type.
+ * Like `defineScalarQuery`, but calls made in one turn of the event loop share a round trip and
+ * PostgreSQL's executor start-up. Nothing is cached. `parameterTypes` gives each SQL type. Validate
+ * parameters first: one that PostgreSQL rejects fails every call in its batch.
  */
-export function defineBatchedQuery<Parameters, Row>(
+export function defineBatchedQuery<Parameters, Value>(
   name: string,
   parameterTypes: Record<keyof NoInfer<Parameters>, string>,
-  buildQuery: (db: Database, getParameter: GetParameter<Parameters>) => RawBuilder<Row>,
+  buildExpression: BuildExpression<Parameters, Value>,
 ) {
   const selectBatch = definePreparedQuery(
     name,
@@ -23,20 +23,19 @@ export function defineBatchedQuery<Parameters, Row>(
       const columns = Object.entries<string>(parameterTypes).map(
         ([key, type]) => `"${key}" ${type}`,
       );
-      const query = buildQuery(db, (key) => sql.raw(`call."${String(key)}"`));
-      return sql<Row & { callNumber: number }>`
-      select call.ordinality as call_number, result.*
+      return sql<{ value: Value }>`
+      select ${buildExpression(db, (key) => sql.raw(`call."${String(key)}"`))} as value
       from rows from (json_to_recordset(${getParameter('calls')}) as (${sql.raw(columns.join())}))
         with ordinality call
-      cross join lateral (${query}) result`.compile(db);
+      order by call.ordinality`.compile(db);
     },
   );
 
   function createLoader(context: AppContext) {
-    return new DataLoader<Parameters, Row[]>(
+    return new DataLoader<Parameters, Value>(
       async (calls) => {
         const rows = await selectBatch(context, { calls: JSON.stringify(calls) });
-        return calls.map((_, index) => rows.filter((row) => row.callNumber === index + 1));
+        return rows.map((row) => row.value);
       },
       {
         cache: false,
@@ -46,8 +45,8 @@ export function defineBatchedQuery<Parameters, Row>(
     );
   }
 
-  const loadersByPool = new WeakMap<Pool, DataLoader<Parameters, Row[]>>();
-  return (context: AppContext, parameters: Parameters): Promise<Row[]> => {
+  const loadersByPool = new WeakMap<Pool, DataLoader<Parameters, Value>>();
+  return (context: AppContext, parameters: Parameters): Promise<Value> => {
     const loader = loadersByPool.get(context.pool) ?? createLoader(context);
     loadersByPool.set(context.pool, loader);
     return loader.load(parameters);

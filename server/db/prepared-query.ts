@@ -1,4 +1,4 @@
-import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type Expression, type RawBuilder } from 'kysely';
 import type { FieldDef } from 'pg';
 import type { AppContext } from '../context.ts';
 import type { Database } from './connection.ts';
@@ -47,5 +47,24 @@ export function definePreparedQuery<Parameters, Row>(
     const { rows, fields } = await pool.query({ name, text: query.sql, values, rowMode: 'array' });
     mapRow ??= createRowMapper<Row>(fields);
     return rows.map(mapRow);
+  };
+}
+
+export type BuildExpression<Parameters, Value> = (
+  db: Database,
+  getParameter: GetParameter<Parameters>,
+) => Expression<Value>;
+
+/** Like `definePreparedQuery`, for one value, such as a subquery that builds JSON. */
+export function defineScalarQuery<Parameters, Value>(
+  name: string,
+  buildExpression: BuildExpression<Parameters, Value>,
+) {
+  const selectRows = definePreparedQuery(name, (db, getParameter: GetParameter<Parameters>) =>
+    sql<{ value: Value }>`select ${buildExpression(db, getParameter)} as value`.compile(db),
+  );
+  return async (context: AppContext, parameters: Parameters): Promise<Value> => {
+    const [row] = await selectRows(context, parameters);
+    return row?.value as Value;
   };
 }

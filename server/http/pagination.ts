@@ -5,6 +5,10 @@ import { z } from 'zod';
 import { createFieldError } from './api-error.ts';
 
 /** A cursor holds the sort key of the last row of a page, so rows added meanwhile shift nothing. */
+export function encodeCursor(key: unknown): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
+
 export function decodeCursor<Key>(keySchema: z.ZodType<Key>, cursor: string): Key {
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -26,7 +30,7 @@ export function buildPage<Row>(
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
-  return { items, nextCursor: Buffer.from(JSON.stringify(getKey(lastItem))).toString('base64url') };
+  return { items, nextCursor: encodeCursor(getKey(lastItem)) };
 }
 
 // PostgreSQL has no year 0000, which zod accepts.

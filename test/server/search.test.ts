@@ -150,6 +150,24 @@ describe('paging', () => {
     expect(await listAllIds(url.replace(':id', clinic.clinicId))).toEqual(getIds(postings).sort());
   });
 
+  test('a page that ends at the last posting has no cursor', async () => {
+    await createPostingAt({});
+    await createPostingAt({});
+    expect(await getBody('/postings?limit=2')).toMatchObject({ total: 2, nextCursor: null });
+  });
+
+  test('a page whose postings have all closed is empty and still has the total', async () => {
+    await createPostingAt({}, { wage: 3000 });
+    await createPostingAt({}, { wage: 2000 });
+    const { nextCursor } = await getBody('/postings?sort=wage&limit=1');
+    await server.runSql(`update postings set status = 'closed' where wage = 2000`);
+    expect(await getBody(`/postings?sort=wage&cursor=${nextCursor}`)).toEqual({
+      items: [],
+      nextCursor: null,
+      total: 1,
+    });
+  });
+
   test("a clinic's list holds only its own postings, earliest first", async () => {
     const clinic = await server.createClinic();
     const laterPosting = await server.createPosting(clinic, { date: '2027-02-13' });
