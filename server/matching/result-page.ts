@@ -59,14 +59,15 @@ export function selectResultPage(
   source: RawBuilder<unknown>,
   getParameter: GetParameter<PageParameters>,
 ): RawBuilder<ResultPage> {
-  const limit = sql`${getParameter('limit')}::integer`;
-  // The subquery in the limit clause hides its value from the planner, so that it reuses one generic plan.
+  // The subqueries hide these values from the planner, so that it reuses one generic plan.
+  const sort = sql`(select ${getParameter('sort')}::text)`;
+  const limit = sql`(select ${getParameter('limit')}::integer)`;
   return sql`(
     with results as (
       select posting.id, date_part('epoch', posting.starts_at) as start_epoch,
         case
-          when ${getParameter('sort')} = 'wage' then -posting.wage
-          when ${getParameter('sort')} = 'start' or area.lat is null then 0
+          when ${sort} = 'wage' then -posting.wage
+          when ${sort} = 'start' or area.lat is null then 0
           else distance_km(area.lat, area.lng, posting.lat, posting.lng)
         end as sort_value
       from ${source}
@@ -76,7 +77,7 @@ export function selectResultPage(
         where (sort_value, start_epoch, id)
           > (${getParameter('lastValue')}, ${getParameter('lastStart')}, ${getParameter('lastId')})
         order by sort_value, start_epoch, id
-        limit (select ${limit} + 1)
+        limit ${limit} + 1
       ) as ids
     )
     select json_build_object(
