@@ -72,6 +72,6 @@ export async function runOperatorProcess(
       getContext: async () => (context ??= await createContext()),
     });
   } finally {
-    await context?.db.destroy();
+    await context?.pool.end();
   }
 }

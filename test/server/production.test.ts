@@ -195,3 +195,12 @@ test('a wrong BANK_DATA_KEY stops payouts create', async () => {
 
   expect(await result).toEqual(buildCommandFailure('BANK_DATA_KEY does not decrypt'));
 });
+
+test('an operator command that is refused before its first query exits', async () => {
+  const args = ['payouts', 'create', '--date', getNextPayDate(), '--out', getPath('pay.txt')];
+  const environment = { DATABASE_URL: server.databaseUrl, REMITTER_CODE: '' };
+
+  const { result } = build.startProcess('operator.js', environment, args);
+
+  expect(await result).toEqual(buildCommandFailure('REMITTER_CODE'));
+});
