@@ -11,10 +11,13 @@ function createMigration(script: string): Migration {
   };
 }
 
-/** Brings the database to the latest schema. An advisory lock serializes concurrent runs. */
-export async function migrateDatabase(connectionString: string): Promise<void> {
+/** Applies the `scripts` that the database lacks. An advisory lock serializes concurrent runs. */
+export async function migrateDatabase(
+  connectionString: string,
+  scripts = MIGRATION_SCRIPTS,
+): Promise<void> {
   const migrations = Object.fromEntries(
-    Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [name, createMigration(script)]),
+    Object.entries(scripts).map(([name, script]) => [name, createMigration(script)]),
   );
   const db = new Kysely({
     dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString }) }),

@@ -10,6 +10,7 @@ import messages from './009-messages.ts';
 import notifications from './010-notifications.ts';
 import payouts from './011-payouts.ts';
 import operator from './012-operator.ts';
+import applicationsByWorker from './013-applications-by-worker.ts';
 
 /** SQL scripts, applied in name order. A released script never changes: add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '010-notifications': notifications,
   '011-payouts': payouts,
   '012-operator': operator,
+  '013-applications-by-worker': applicationsByWorker,
 };
