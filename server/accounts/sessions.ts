@@ -5,6 +5,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { AppContext } from '../context.ts';
 import { defineBatchedQuery } from '../db/batched-query.ts';
 import type { Database } from '../db/connection.ts';
+import { formatTimestamp } from '../db/json.ts';
 import type { GetParameter } from '../db/prepared-query.ts';
 import { createToken, hashToken } from '../secrets.ts';
 
@@ -56,8 +57,8 @@ const selectSession = defineBatchedQuery(
           id: eb.ref('sessions.id'),
           userId: eb.ref('sessions.userId'),
           role: eb.ref('users.role'),
-          createdAt: eb.ref('sessions.createdAt'),
-          lastUsedAt: eb.ref('sessions.lastUsedAt'),
+          createdAt: formatTimestamp('sessions.createdAt'),
+          lastUsedAt: formatTimestamp('sessions.lastUsedAt'),
         }).as('session'),
       )
       .where('sessions.tokenHash', '=', sql<Buffer>`decode(${getParameter('tokenHash')}, 'hex')`)

@@ -62,6 +62,7 @@ export function selectResultPage(
   // The subqueries hide these values from the planner, so that it reuses one generic plan.
   const sort = sql`(select ${getParameter('sort')}::text)`;
   const limit = sql`(select ${getParameter('limit')}::integer)`;
+  // `materialized` makes the sort run once, however often `sorted.ids` is read.
   return sql`(
     with results as (
       select posting.id, date_part('epoch', posting.starts_at) as start_epoch,
@@ -85,7 +86,7 @@ export function selectResultPage(
       'lastKey', (
         select json_build_array(sort_value, start_epoch, id) from results
         where cardinality(sorted.ids) > ${limit} and id = sorted.ids[${limit}]
-        limit 1
+        limit 1 -- Ends the scan at the only match.
       ),
       'records', ${selectDetailRecords(getParameter('workerId'), sql`sorted.ids[:${limit}]`)}
     )

@@ -57,18 +57,18 @@ const shiftObject = jsonBuildObject({
 
 type InferValue<Json> = Json extends Expression<infer Value> ? Value : never;
 
-/** A set of postings with their clinics, and the viewer's own records that concern them. */
+/** A set of postings with their clinics, and what decides whether the viewer can apply for each. */
 export interface DetailRecords {
   /** Null if the viewer has no worker profile. */
   worker: InferValue<typeof workerObject> | null;
   applications: InferValue<typeof applicationObject>[];
-  /** Includes every active shift of the viewer that overlaps one of the postings. */
+  /** The viewer's active shifts over the whole period that the postings span. */
   shifts: InferValue<typeof shiftObject>[];
   invitedPostingIds: string[];
   postings: InferValue<typeof postingColumns>;
 }
 
-/** Selects one JSON value. The viewer's records are read once, not once for each posting. */
+/** Selects one JSON value. `postingIds` must have no duplicates. */
 export function selectDetailRecords(
   viewerId: Expression<string>,
   postingIds: Expression<string[]>,

@@ -5,10 +5,11 @@ import { searchPostings } from '@inlay/server/matching/search';
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { getLocationAtDistance } from '../support/builders.ts';
+import { createFavouriteWorker } from '../support/favourite-workers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
-/** More than one batch holds. Each worker marks the date with their own index. */
+/** Longer than MAX_BATCH_SIZE. `workers[index]` marks `DATES[index]`. */
 const DATES = Array.from({ length: 20 }, (_, index) => `2027-03-${10 + index}`);
 let workers;
 
@@ -80,6 +81,58 @@ test('concurrent day lists equal the same requests made one at a time', async ()
     { numRuns: 10 },
   );
   expect(itemCount).toBeGreaterThan(50);
+});
+
+test('workers who share a batch and a posting each see only their own records', async () => {
+  const clinic = await server.createClinic();
+  const [date] = DATES;
+  const posting = await server.createPosting(clinic, { date, headcount: 5 });
+  workers[2] = await createFavouriteWorker(server, clinic);
+  for (const worker of workers.slice(0, 4)) {
+    await server.request(worker, 'PUT', '/me/availability', { add: [{ date }] });
+  }
+  const application = await server.createApplication(workers[0], posting);
+  const shift = await server.createShift(workers[1], posting);
+  await server.request(clinic, 'POST', `/postings/${posting.id}/invitations`, {
+    workerIds: [workers[2].userId],
+  });
+
+  const pages = await Promise.all(
+    [0, 1, 2, 3].map((workerIndex) => getDayPage({ workerIndex, date })),
+  );
+
+  expect(pages.map((page) => page.items[0])).toMatchObject([
+    { application: { id: application.id }, shiftId: null, isInvited: false },
+    { application: { id: shift.applicationId }, shiftId: shift.id, isInvited: false },
+    { application: null, shiftId: null, isInvited: true },
+    { application: null, shiftId: null, isInvited: false },
+  ]);
+});
+
+test('a first and a second page can share a batch', async () => {
+  const clinic = await server.createClinic();
+  const earlierPosting = await server.createPosting(clinic, { date: DATES[0], start: '09:00' });
+  const laterPosting = await server.createPosting(clinic, { date: DATES[0], start: '11:00' });
+  const request = { workerIndex: 0, limit: 1 };
+  const { nextCursor } = await getDayPage(request);
+
+  const pages = await Promise.all([
+    getDayPage({ ...request, cursor: nextCursor }),
+    getDayPage(request),
+  ]);
+
+  expect(pages).toMatchObject([
+    { items: [{ id: laterPosting.id }], nextCursor: null },
+    { items: [{ id: earlierPosting.id }], nextCursor },
+  ]);
+});
+
+test('a failed batch rejects each of its calls and leaves the next batch working', async () => {
+  vi.spyOn(server.context.pool, 'query').mockRejectedValueOnce(new Error('Connection terminated'));
+  const runBatch = () =>
+    Promise.allSettled([0, 1].map((workerIndex) => getDayPage({ workerIndex })));
+  expect(await runBatch()).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+  expect(await runBatch()).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
 });
 
 test.each([Number.MAX_VALUE, -Number.MAX_VALUE, Number.MIN_VALUE])(

@@ -1,8 +1,10 @@
 import { TOKYO_STATION } from '@inlay/dev/builders/accounts';
+import { listPostingDetails } from '@inlay/server/postings/details';
 import fc from 'fast-check';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { POSTING_DATE } from '../support/builders.ts';
 import { createFavouriteWorker } from '../support/favourite-workers.ts';
+import { createTestContext } from '../support/server-controls.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -126,6 +128,19 @@ test('a page that spans months finds an overlap on its last date', async () => {
   await server.createPosting(clinic, { date: '2027-09-01' });
   await server.createShift(worker, await server.createPosting(clinic, { date: '2027-09-01' }));
   expect((await listItems(SEARCH_URL)).map((item) => item.applyBlock)).toEqual([null, 'overlap']);
+});
+
+test("the database's time zone does not change an item", async () => {
+  await server.createApplication(worker, await server.createPosting(clinic));
+  const expectedItems = await listItems(DAY_LIST_URL);
+  const databaseUrl = new URL(server.databaseUrl);
+  databaseUrl.searchParams.set('options', '--TimeZone=Asia/Tokyo');
+  const context = createTestContext({ DATABASE_URL: databaseUrl.href });
+  onTestFinished(() => context.pool.end());
+
+  const items = await listPostingDetails(context, worker.userId, [expectedItems[0].id]);
+
+  expect(items).toEqual(expectedItems);
 });
 
 test('the day list returns any duties text unchanged', async () => {
