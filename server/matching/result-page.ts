@@ -60,15 +60,16 @@ export function selectResultPage(
   getParameter: GetParameter<PageParameters>,
 ): RawBuilder<ResultPage> {
   // The subqueries hide these values from the planner, so that it reuses one generic plan.
-  const sort = sql`(select ${getParameter('sort')}::text)`;
+  const isSortedByWage = sql`(select ${getParameter('sort')} = 'wage')`;
+  const isSortedByStart = sql`(select ${getParameter('sort')} = 'start')`;
   const limit = sql`(select ${getParameter('limit')}::integer)`;
   // `materialized` makes the sort run once, however often `sorted.ids` is read.
   return sql`(
     with results as (
       select posting.id, date_part('epoch', posting.starts_at) as start_epoch,
         case
-          when ${sort} = 'wage' then -posting.wage
-          when ${sort} = 'start' or area.lat is null then 0
+          when ${isSortedByWage} then -posting.wage
+          when ${isSortedByStart} or area.lat is null then 0
           else distance_km(area.lat, area.lng, posting.lat, posting.lng)
         end as sort_value
       from ${source}
