@@ -16,6 +16,13 @@ function getHeading(page, name) {
   return page.getByRole('heading', { name, exact: true });
 }
 
+/** Waits for the sheet to close, because `fill` would type into a field that it still covers. */
+async function selectFilter(page, filterName, optionName) {
+  await pressButton(page, filterName);
+  await selectOption(page, optionName);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 test('each filter narrows the list', async ({ server, openApp }) => {
   await server.createPosting(await server.createClinic());
   const clinic = await server.createClinic({ name: 'Osaka Dental', ...OSAKA });
@@ -27,12 +34,10 @@ test('each filter narrows the list', async ({ server, openApp }) => {
   await selectTab(page, 'Search');
   await expect(getHeading(page, '1 shift')).toBeVisible();
 
-  await pressButton(page, 'Prefecture');
-  await selectOption(page, 'Osaka');
+  await selectFilter(page, 'Prefecture', 'Osaka');
   await expect(getHeading(page, '3 shifts')).toBeVisible();
 
-  await pressButton(page, 'Date');
-  await selectOption(page, 'Friday 12 February');
+  await selectFilter(page, 'Date', 'Friday 12 February');
   await expect(getHeading(page, '2 shifts')).toBeVisible();
 
   await getInput(page, 'Minimum hourly wage').fill('２，０００円');
